@@ -1,0 +1,3 @@
+import type { printedForm as english } from '@/locales/en/printedForm';
+
+export const printedForm: typeof english = {};

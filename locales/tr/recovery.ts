@@ -1,0 +1,3 @@
+import type { recovery as english } from '@/locales/en/recovery';
+
+export const recovery: typeof english = {};

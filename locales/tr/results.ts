@@ -1,0 +1,3 @@
+import type { results as english } from '@/locales/en/results';
+
+export const results: typeof english = {};

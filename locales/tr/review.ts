@@ -1,0 +1,3 @@
+import type { review as english } from '@/locales/en/review';
+
+export const review: typeof english = {};

@@ -1,0 +1,3 @@
+import type { rosterImport as english } from '@/locales/en/rosterImport';
+
+export const rosterImport: typeof english = {};

@@ -1,0 +1,3 @@
+import type { supporter as english } from '@/locales/en/supporter';
+
+export const supporter: typeof english = {};
