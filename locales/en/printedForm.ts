@@ -1,1 +1,35 @@
-export const printedForm = {};
+export const printedForm = {
+  brand: 'Fourmark',
+  title: 'Answer sheet',
+  summary: '{{questionCount}} questions · A–{{lastOption}}',
+  name: 'Full name',
+  className: 'Class',
+  date: 'Date',
+  studentNumber: 'Student number',
+  group: 'Test group',
+  notes: 'Teacher’s notes',
+  correctMark: 'Like this',
+  incorrectMarks: 'Not like this',
+  shortInstruction: 'Fill one bubble fully.',
+  instructions: {
+    title: 'How to fill in this sheet',
+    pencil: 'Use a soft pencil or a dark pen.',
+    oneBubble: 'Fill one bubble fully for each question.',
+    erase: 'To change an answer, erase it completely.',
+    number: 'Fill all five digits of your number: 123 is 00123.',
+    squares: 'Keep the black squares clean, and do not fold.',
+  },
+  website: {
+    languageName: 'English',
+    title: 'Printable answer sheets',
+    introduction:
+      'Free forms for the Fourmark app. Print them on plain A4 paper, hand them out, and grade them with your phone’s camera.',
+    questionCount: '{{questionCount}} questions',
+    optionCount: '{{optionCount}} options, A–{{lastOption}}',
+    onePerPage: '1 per page',
+    twoPerPage: '2 per page',
+    printingTitle: 'Printing',
+    printingAdvice:
+      'Any black-and-white printer or photocopier works, at any scale. Check that all four corner squares are on the paper. Cut two-per-page sheets along the dashed line.',
+  },
+};
