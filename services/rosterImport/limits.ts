@@ -1,0 +1,3 @@
+export const MAX_ROSTER_ROW_COUNT = 5000;
+export const MAX_ROSTER_MEGABYTES = 5;
+export const MAX_ROSTER_BYTES = MAX_ROSTER_MEGABYTES * 1024 * 1024;
