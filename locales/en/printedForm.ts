@@ -23,13 +23,13 @@ export const printedForm = {
     languageName: 'English',
     title: 'Printable answer sheets',
     introduction:
-      'Free forms for the Fourmark app. Print them on plain A4 paper, hand them out, and grade them with your phone’s camera.',
+      'Free PDF forms for the Fourmark app. Print them on plain A4 paper, hand them out, and grade them with your phone’s camera.',
     questionCount: '{{questionCount}} questions',
     optionCount: '{{optionCount}} options, A–{{lastOption}}',
-    onePerPage: 'PDF · 1 per page',
-    twoPerPage: 'PDF · 2 per page',
+    onePerPage: '1 per page',
+    twoPerPage: '2 per page',
     printingTitle: 'Printing',
     printingAdvice:
-      'Any black-and-white printer or photocopier works, at any scale. Check that all four corner squares are on the paper. Cut two-per-page sheets along the dashed line.',
+      'Any black-and-white printer or photocopier works. Check that all four corner squares are on the paper. Cut two-per-page sheets along the dashed line.',
   },
 };

@@ -25,13 +25,13 @@ export const printedForm: typeof english = {
     languageName: 'Türkçe',
     title: 'Yazdırılabilir optik formlar',
     introduction:
-      'Fourmark uygulaması için ücretsiz formlar. Düz A4 kâğıda yazdırın, sınıfa dağıtın ve telefonunuzun kamerasıyla okuyun.',
+      'Fourmark uygulaması için ücretsiz PDF formlar. Düz A4 kâğıda yazdırın, sınıfa dağıtın ve telefonunuzun kamerasıyla okuyun.',
     questionCount: '{{questionCount}} soru',
     optionCount: '{{optionCount}} seçenek, A–{{lastOption}}',
-    onePerPage: 'PDF · Sayfada 1',
-    twoPerPage: 'PDF · Sayfada 2',
+    onePerPage: 'Sayfada 1',
+    twoPerPage: 'Sayfada 2',
     printingTitle: 'Yazdırma',
     printingAdvice:
-      'Her siyah beyaz yazıcı ve fotokopi makinesi, her ölçekte uygundur. Dört köşe karesinin de kâğıda çıktığını kontrol edin. İkili sayfaları kesikli çizgiden kesin.',
+      'Her siyah beyaz yazıcı ve fotokopi makinesi uygundur. Dört köşe karesinin de kâğıda çıktığını kontrol edin. İkili sayfaları kesikli çizgiden kesin.',
   },
 };
