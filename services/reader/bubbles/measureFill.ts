@@ -1,0 +1,42 @@
+import { measureContrast, type EmptyBubbleModel } from './calibrateLevels';
+import type { BubbleSample } from './sampleBubbles';
+
+export interface BubbleFill {
+  /** The fraction of the interior that is dark. The specification's thresholds apply to it. */
+  darkPixelRatio: number;
+  /** The bubble's contrast as a fraction of this student's usual mark. */
+  strength: number;
+}
+
+/** A student's lightest mark can be 54% of their usual one, and must still count as dark. */
+const DARK_PIXEL_STRENGTH = 0.45;
+/** A pixel within this many standard deviations of an empty bubble's is label or noise. */
+const NOISE_DEVIATIONS = 2;
+
+/** Returns a function that measures a bubble against the sheet's empty bubbles and usual mark. */
+export function createFillMeter(
+  empty: EmptyBubbleModel,
+  markContrast: number,
+): (bubble: BubbleSample) => BubbleFill {
+  const thresholds = empty.pixelMeans.map(
+    (mean, index) =>
+      mean +
+      Math.max(
+        (1 - mean) * markContrast * DARK_PIXEL_STRENGTH,
+        empty.pixelDeviations[index] * NOISE_DEVIATIONS,
+      ),
+  );
+  const pixelCount = thresholds.length;
+
+  return (bubble) => {
+    const { interior } = bubble;
+    let darkPixelCount = 0;
+    for (let index = 0; index < pixelCount; index++) {
+      if (interior[index] > thresholds[index]) darkPixelCount++;
+    }
+    return {
+      darkPixelRatio: darkPixelCount / pixelCount,
+      strength: measureContrast(bubble, empty) / markContrast,
+    };
+  };
+}
