@@ -167,9 +167,14 @@ describe('named sheets', () => {
     expect(new Set(glyphImages).size).toBe(letters.length);
   });
 
-  it('draws a question mark for a character that the font lacks', async () => {
-    const frame = await rasterizeNamedSheet({ name: 'Li 漢😀' });
-    const expectedFrame = await rasterizeNamedSheet({ name: 'Li ??' });
+  it.each([
+    ['an ideograph', '漢'],
+    ['an emoji', '😀'],
+    ['a variation selector', '\ufe0f'],
+    ['a lone surrogate', '\ud800'],
+  ])('draws a question mark for %s, which the font lacks', async (_, character) => {
+    const frame = await rasterizeNamedSheet({ name: `Li ${character}` });
+    const expectedFrame = await rasterizeNamedSheet({ name: 'Li ?' });
 
     expect(Buffer.compare(frame.pixels, expectedFrame.pixels)).toBe(0);
   });

@@ -14,7 +14,7 @@ const INSTRUCTION_KEYS = ['pencil', 'oneBubble', 'erase', 'number', 'squares'] a
 const SHORT_INSTRUCTION_CENTER: Point = { x: 20, y: 130 };
 const CORRECT_EXAMPLE_CENTER: Point = { x: 9, y: 136 };
 const INCORRECT_EXAMPLES_CENTER: Point = { x: 25, y: 136 };
-const HATCH_POINT_COUNT = 16;
+const HATCH_POINT_COUNT = 12;
 
 function createPencilStroke(center: Point, xOffsets: number[], yOffsets: number[]): PolylineShape {
   const points = xOffsets.map((xOffset, index) => ({ x: center.x + xOffset, y: center.y + yOffsets[index] }));

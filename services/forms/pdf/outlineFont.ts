@@ -64,7 +64,7 @@ export function createTextRenderer(fontBytes: Uint8Array, glyphResources: PDFDic
     const cachedGlyph = glyphsByCharacter.get(character);
     if (cachedGlyph) return cachedGlyph;
 
-    const [glyph] = font.glyphsForString(character);
+    const glyph = font.glyphForCodePoint(character.codePointAt(0) ?? 0);
     if (glyph.id === 0) return embedGlyph(REPLACEMENT_CHARACTER);
     const outline = traceGlyph(glyph);
     // A space has no outline, and a fill operator requires a path.
