@@ -1,3 +1,4 @@
+import { sampleFrame } from '@/services/reader/sampling';
 import type { Point } from '@/types/forms';
 import type { GrayFrame } from '@/types/reader';
 
@@ -43,11 +44,11 @@ export function measureBlob(
   frame: GrayFrame,
   x: number,
   y: number,
-  paperLevel: number,
+  levelBefore: number,
   gridStep: number,
 ): DarkBlob | null {
   const { pixels, bytesPerRow } = frame;
-  const threshold = computeThreshold(pixels[y * bytesPerRow + x], paperLevel);
+  const threshold = computeThreshold(pixels[y * bytesPerRow + x], levelBefore);
   const stride = (gridStep + 2) >> 2;
   const rowStride = stride * bytesPerRow;
   const minCount = (MIN_BLOB_SIZE * gridStep) / stride;
@@ -80,7 +81,14 @@ export function measureBlob(
     Math.min(centerX, centerY, frame.width - centerX, frame.height - centerY) < radius + stride;
   if (isCutOff) return null;
 
-  // The first pixel may have been on the blurred edge.
+  // The first pixel and the one before it may both have been on the blurred edge.
+  const paperLevel = Math.max(
+    levelBefore,
+    Math.min(
+      sampleFrame(frame, centerX - 2 * radius, centerY),
+      sampleFrame(frame, centerX + 2 * radius, centerY),
+    ),
+  );
   const inkLevel =
     (pixels[index - stride] +
       pixels[index + stride] +

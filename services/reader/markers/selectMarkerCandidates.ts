@@ -16,13 +16,14 @@ const MAX_CANDIDATE_COUNT = 12;
 /** In blob radii. A marker has a clear margin there, and a key of a keyboard has its neighbours. */
 const MARGIN_PROBES = [...createRing(2.2, 7), ...createRing(3, 13)];
 /** The name box, a shadow edge or a stray stroke may cross the margin. */
-const MAX_DARK_PROBE_RATIO = 0.25;
+const MAX_DARK_PROBE_RATIO = 0.35;
 const RAY_DIRECTIONS = createRing(1, 16);
 /** In blob radii: reaches the far corner of a tilted square. */
 const MAX_RAY_LENGTH = 2.2;
 const STEPS_PER_RADIUS = 10;
 
-function hasClearMargin(frame: GrayFrame, { x, y, radius, threshold }: DarkBlob): boolean {
+/** Returns 1 for a clear margin, falling to 0 at MAX_DARK_PROBE_RATIO. */
+function measureIsolation(frame: GrayFrame, { x, y, radius, threshold }: DarkBlob): number {
   let probeCount = MARGIN_PROBES.length;
   let darkProbeCount = 0;
   for (let index = 0; index < MARGIN_PROBES.length; index++) {
@@ -30,9 +31,9 @@ function hasClearMargin(frame: GrayFrame, { x, y, radius, threshold }: DarkBlob)
     const level = sampleFrame(frame, x + probe.x * radius, y + probe.y * radius);
     if (level === OUTSIDE_FRAME) probeCount--;
     else if (level < threshold) darkProbeCount++;
-    if (darkProbeCount > probeCount * MAX_DARK_PROBE_RATIO) return false;
+    if (darkProbeCount >= probeCount * MAX_DARK_PROBE_RATIO) return 0;
   }
-  return true;
+  return 1 - darkProbeCount / (probeCount * MAX_DARK_PROBE_RATIO);
 }
 
 /** Returns the offset from the blob's centre to its edge in direction. */
@@ -67,17 +68,20 @@ function traceOutline(frame: GrayFrame, blob: DarkBlob): MarkerCandidate {
   return { x: blob.x + momentX / area, y: blob.y + momentY / area, area, darkness };
 }
 
-function measureInkAmount({ radius, inkLevel, paperLevel }: DarkBlob): number {
-  return radius * radius * (1 - inkLevel / paperLevel);
+/** Size counts most, because pencil can be darker than a print with low toner. */
+function scoreBlob(frame: GrayFrame, blob: DarkBlob): number {
+  const darkness = 1 - blob.inkLevel / blob.paperLevel;
+  return darkness > 0 ? blob.radius ** 2 * Math.sqrt(darkness) * measureIsolation(frame, blob) : 0;
 }
 
-/** Returns the blobs most likely to be corner markers: the largest and darkest that have a clear margin. */
+/** Returns the blobs most likely to be corner markers: large, dark and with a clear margin. */
 export function selectMarkerCandidates(frame: GrayFrame, blobs: DarkBlob[]): MarkerCandidate[] {
   const rankedBlobs = blobs
-    .filter((blob) => hasClearMargin(frame, blob))
-    .sort((first, second) => measureInkAmount(second) - measureInkAmount(first));
+    .map((blob) => ({ blob, score: scoreBlob(frame, blob) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
   const candidates: MarkerCandidate[] = [];
-  for (const blob of rankedBlobs) {
+  for (const { blob } of rankedBlobs) {
     const isDuplicate = candidates.some(
       ({ x, y, area }) => (x - blob.x) ** 2 + (y - blob.y) ** 2 < Math.min(area, 4 * blob.radius ** 2),
     );
