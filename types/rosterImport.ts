@@ -19,7 +19,7 @@ export type RosterRowError =
   | { code: 'short_number'; value: string }
   | { code: 'duplicate_number'; value: string; firstLine: number }
   | { code: 'missing_name' }
-  /** Starts with a digit, or is a spreadsheet error such as #N/A. */
+  /** A number, a class, or a spreadsheet error such as #N/A. */
   | { code: 'invalid_name'; value: string }
   | { code: 'name_too_long'; maxLength: number }
   | { code: 'missing_class' }
@@ -125,6 +125,6 @@ export interface RosterImportPlan {
   /** The classes to create, each once. */
   newClassNames: string[];
   hasPaddedNumbers: boolean;
-  /** `addLeadingZeros` would make at least one more row valid. */
+  /** At least one row has the error `short_number`. */
   canAddLeadingZeros: boolean;
 }

@@ -1,13 +1,17 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
+// Text below U+0300 is already composed. The test is cheaper than normalize(), which calls the platform.
+const NEEDS_NORMALIZING = /[^ -~\u00a1-\u02ff]| {2}/;
+
 /** Returns text in composed form, trimmed, with each run of whitespace as one space. */
 export function normalizeName(text: string): string {
+  if (!NEEDS_NORMALIZING.test(text)) return text.trim();
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** name must already be normalized. */
 export function isValidName(name: string): boolean {
-  return name.length > 0 && Array.from(name).length <= MAX_NAME_LENGTH;
+  return name.length > 0 && (name.length <= MAX_NAME_LENGTH || Array.from(name).length <= MAX_NAME_LENGTH);
 }
 
 /** Returns text in lower case without diacritics, so that "isil" matches "IŞIL". */

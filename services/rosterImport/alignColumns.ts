@@ -15,10 +15,10 @@ function listFilledIndexes(rows: string[][]): number[] {
  * the labels with the filled columns in order, provided that each pair is close.
  */
 export function alignColumns({ headerCells, columns, records }: RosterBlock): StudentColumns {
-  const valueIndexes = listFilledIndexes(records.map(({ cells }) => cells));
   const usedIndexes = listUsedIndexes(columns);
-  if (usedIndexes.every((index) => valueIndexes.includes(index))) return columns;
+  if (usedIndexes.every((index) => records.some(({ cells }) => cells[index]))) return columns;
 
+  const valueIndexes = listFilledIndexes(records.map(({ cells }) => cells));
   const labelIndexes = listFilledIndexes([headerCells]);
   const findValueIndex = (labelIndex: number): number => valueIndexes[labelIndexes.indexOf(labelIndex)];
   const isAligned = usedIndexes.every((labelIndex) => {

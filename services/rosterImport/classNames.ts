@@ -10,7 +10,7 @@ export interface ClassLabel {
 
 // The i flag does not pair "ı" with "I" or "i" with "İ", so the patterns list both.
 const SINIF = 's[ıi]n[ıi]f[ıi]?';
-const GRADE = `(?:(1[0-2]|[1-9])\\s*\\.?(?:\\s*${SINIF})?|(haz[ıi]rl[ıi]k)(?:\\s*${SINIF})?|ana\\s?${SINIF})`;
+const GRADE = `(?:(1[0-2]|[1-9])\\.?(?:\\s*${SINIF})?|(haz[ıi]rl[ıi]k)(?:\\s*${SINIF})?|ana\\s?${SINIF})`;
 const GRADE_CELL = new RegExp(`^${GRADE}$`, 'i');
 const E_OKUL_CLASS = new RegExp(
   `(?:\\b(\\d{1,2})\\s*\\.?\\s*${SINIF}|(haz[ıi]rl[ıi]k)\\s*${SINIF}|ana\\s?${SINIF})` +
@@ -26,11 +26,12 @@ function formatClassName(gradeMatch: RegExpExecArray, section: string): string {
 
 /** Finds a class such as "AL - 9. Sınıf / A Şubesi" in a title or a cell. */
 export function parseEOkulClass(text: string): ClassLabel | null {
-  const composedText = text.normalize('NFC');
-  const match = E_OKUL_CLASS.exec(composedText);
+  // Collapsed whitespace also keeps the pattern from backtracking over long runs of spaces.
+  const normalizedText = text.split('\n').map(normalizeName).filter(Boolean).join('\n');
+  const match = E_OKUL_CLASS.exec(normalizedText);
   if (!match) return null;
   const [, , , gradeQualifier, section] = match;
-  const linePrefix = composedText.slice(composedText.lastIndexOf('\n', match.index) + 1, match.index);
+  const linePrefix = normalizedText.slice(normalizedText.lastIndexOf('\n', match.index) + 1, match.index);
   const programme = PROGRAMME_PREFIX.exec(linePrefix.slice(-200))?.[1] ?? '';
   return {
     name: formatClassName(match, section),
@@ -50,9 +51,7 @@ export function readClassText(cells: string[], columns: HeaderColumns): string {
   const gradeMatch = GRADE_CELL.exec(cells[gradeIndex] ?? '');
   if (!gradeMatch || !section) return classText;
   const sectionIncludesGrade = /^\d+\D/.test(section);
-  return sectionIncludesGrade
-    ? section
-    : formatClassName(gradeMatch, section.replace(/\s*[şs]ubes[iİ]$/i, ''));
+  return sectionIncludesGrade ? section : formatClassName(gradeMatch, section.replace(/[şs]ubes[iİ]$/i, ''));
 }
 
 export function parseClassText(classText: string): ClassLabel {

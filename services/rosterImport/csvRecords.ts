@@ -9,7 +9,7 @@ export interface CsvRecord {
 }
 
 const TEXT_FORMULA = /^="(.*)"$/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\x01-\x08\x0e-\x1f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 /** Unifies line ends and removes invisible characters, as `readCsvRecords` requires. */
 export function normalizeCsvText(text: string): string {
@@ -23,14 +23,26 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 }
 
 function cleanCell(cell: string): string {
-  if (cell === '') return cell;
   const trimmedCell = cell.trim();
   return trimmedCell[0] === '=' ? trimmedCell.replace(TEXT_FORMULA, '$1').trim() : trimmedCell;
 }
 
-function addRecord(records: CsvRecord[], line: number, rawCells: string[], hasUnclosedQuote: boolean): void {
-  const cells = rawCells.map(cleanCell);
+/** Cleans `cells` in place, and skips a record that has no text. */
+function addRecord(records: CsvRecord[], line: number, cells: string[], hasUnclosedQuote: boolean): void {
+  for (let index = 0, cellCount = cells.length; index < cellCount; index++) {
+    if (cells[index] !== '') cells[index] = cleanCell(cells[index]);
+  }
   if (cells.some(Boolean)) records.push({ line, cells, hasUnclosedQuote });
+}
+
+/** Stray quotes in two rows are valid CSV: one cell, with a line break and a whole row's delimiters. */
+function hasAbsorbedRow(cells: string[], delimiter: string): boolean {
+  return (
+    cells.length > 1 &&
+    cells.some(
+      (cell) => cell.includes('\n') && /\d/.test(cell) && cell.split(delimiter).length >= cells.length,
+    )
+  );
 }
 
 function countLineFeeds(text: string, startIndex: number, endIndex: number): number {
@@ -55,9 +67,11 @@ export function readCsvRecords(
   Papa.parse<string[]>(text, {
     ...format,
     step: ({ data, errors, meta }, parser) => {
-      if (errors.length > 0 || records.length === maxRecordCount) return parser.abort();
+      const lineCount = countLineFeeds(text, cursor, meta.cursor);
+      const isMalformed = errors.length > 0 || (lineCount > 1 && hasAbsorbedRow(data, delimiter));
+      if (isMalformed || records.length === maxRecordCount) return parser.abort();
       addRecord(records, line, data, false);
-      line += countLineFeeds(text, cursor, meta.cursor);
+      line += lineCount;
       cursor = meta.cursor;
     },
   });

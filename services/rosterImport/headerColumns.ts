@@ -12,45 +12,26 @@ export interface HeaderColumns {
   section?: number;
 }
 
-/** These can also label a column that counts the rows. */
-const AMBIGUOUS_NUMBER_LABELS = ['no', 'nr', 'num', 'id', '#'];
-
 // Labels without accents, punctuation or a "student" prefix, the most specific first.
-const NUMBER_LABELS = [
-  ...['okulno', 'okulnumarasi', 'okulnumara', 'schoolnumber', 'schoolno', 'numarasi', 'numara', 'number'],
-  ...['nosu', 'idnumber', ...AMBIGUOUS_NUMBER_LABELS],
-];
-const FULL_NAME_LABELS = [
-  ...[
-    'adisoyadi',
-    'adsoyad',
-    'adsoyadi',
-    'adisoyad',
-    'adivesoyadi',
-    'advesoyad',
-    'advesoyadi',
-    'isimsoyisim',
-  ],
-  ...['isimsoyad', 'soyadiadi', 'fullname', 'namesurname', 'nameandsurname'],
-];
-const FIRST_NAME_LABELS = [
-  'firstname',
-  'givenname',
-  'forename',
-  'adi',
-  'ad',
-  'isim',
-  'ismi',
-  'name',
-  'first',
-];
-const SURNAME_LABELS = ['soyadi', 'soyad', 'soyisim', 'soyismi', 'surname', 'lastname', 'familyname', 'last'];
-const CLASS_LABELS = [
-  ...['sinifsube', 'sinifisubesi', 'sinifsubesi', 'sinifisube', 'sinifvesube', 'sinifivesubesi', 'sinif'],
-  ...['sinifi', 'sinifadi', 'class', 'classname', 'classsection', 'classroom', 'homeroom'],
-];
-const GRADE_LABELS = ['sinifseviyesi', 'sinifduzeyi', 'seviye', 'gradelevel', 'grade'];
-const SECTION_LABELS = ['sube', 'subesi', 'subeadi', 'section'];
+const SCHOOL_NUMBER_LABELS = 'okulno okulnumarasi okulnumara schoolnumber schoolno'.split(' ');
+const SHORT_NUMBER_LABELS = 'no nr num id #'.split(' ');
+const NUMBER_LABELS = SCHOOL_NUMBER_LABELS.concat(
+  'numarasi numara number nosu idnumber'.split(' '),
+  SHORT_NUMBER_LABELS,
+);
+const FULL_NAME_LABELS = (
+  'adisoyadi adsoyad adsoyadi adisoyad adivesoyadi advesoyad advesoyadi isimsoyisim isimsoyad soyadiadi ' +
+  'fullname namesurname nameandsurname'
+).split(' ');
+const FIRST_NAME_LABELS = 'firstname givenname forename adi ad isim ismi name first'.split(' ');
+const MIDDLE_NAME_LABELS = 'middlename ikinciadi ikinciad'.split(' ');
+const SURNAME_LABELS = 'soyadi soyad soyisim soyismi surname lastname familyname last'.split(' ');
+const CLASS_LABELS = (
+  'sinifsube sinifisubesi sinifsubesi sinifisube sinifvesube sinifivesubesi sinif sinifi sinifadi ' +
+  'class classname classsection classroom homeroom'
+).split(' ');
+const GRADE_LABELS = 'sinifseviyesi sinifduzeyi seviye gradelevel grade'.split(' ');
+const SECTION_LABELS = 'sube subesi subeadi section'.split(' ');
 
 const STUDENT_PREFIX = /^(?:ogrencinin|ogrenci|ogr|student's|student|pupil)/;
 const SEQUENCE_SAMPLE_COUNT = 3;
@@ -80,12 +61,23 @@ function findLabel(labels: Label[], acceptedTexts: string[]): Label | undefined 
 }
 
 function isSequenceColumn(label: Label, firstRecords: CsvRecord[]): boolean {
-  if (label.hasStudentPrefix || !AMBIGUOUS_NUMBER_LABELS.includes(label.text)) return false;
   return (
     firstRecords.length > 0 &&
     firstRecords.every(
       ({ cells }, rowIndex) => cells[label.index]?.replace(/\.0?$/, '') === `${rowIndex + 1}`,
     )
+  );
+}
+
+/** A column that counts 1, 2, 3 is the student number only if its label says so. */
+function findNumberLabel(labels: Label[], firstRecords: CsvRecord[]): Label | undefined {
+  const bestLabel = findLabel(labels, NUMBER_LABELS);
+  if (!bestLabel || bestLabel.hasStudentPrefix || SCHOOL_NUMBER_LABELS.includes(bestLabel.text))
+    return bestLabel;
+  const otherLabels = labels.filter((label) => !isSequenceColumn(label, firstRecords));
+  return (
+    findLabel(otherLabels, NUMBER_LABELS) ??
+    (SHORT_NUMBER_LABELS.includes(bestLabel.text) ? undefined : bestLabel)
   );
 }
 
@@ -96,7 +88,7 @@ function findNameParts(labels: Label[]): number[] {
   const firstName =
     findLabel(labels, FIRST_NAME_LABELS) ?? labels.find((label) => label.hasStudentPrefix && !label.text);
   if (!firstName) return [];
-  const middleName = findLabel(labels, ['middlename', 'ikinciadi', 'ikinciad']);
+  const middleName = findLabel(labels, MIDDLE_NAME_LABELS);
   return [firstName, middleName, surname].flatMap((label) => (label ? [label.index] : []));
 }
 
@@ -104,11 +96,10 @@ function findNameParts(labels: Label[]): number[] {
 export function findHeaderColumns(records: CsvRecord[], recordIndex: number): HeaderColumns {
   const labels = records[recordIndex].cells.flatMap((cell, index) => (cell ? [parseLabel(cell, index)] : []));
   const firstRecords = records.slice(recordIndex + 1, recordIndex + 1 + SEQUENCE_SAMPLE_COUNT);
-  const numberCandidates = labels.filter((label) => !isSequenceColumn(label, firstRecords));
   const grade = findLabel(labels, GRADE_LABELS)?.index;
   const section = findLabel(labels, SECTION_LABELS)?.index;
   return {
-    number: findLabel(numberCandidates, NUMBER_LABELS)?.index,
+    number: findNumberLabel(labels, firstRecords)?.index,
     nameParts: findNameParts(labels),
     class: findLabel(labels, CLASS_LABELS)?.index ?? section,
     grade,

@@ -1,6 +1,6 @@
 import { normalizeCsvText, readCsvRecords } from './csvRecords';
 import { decodeText } from './decodeText';
-import { detectDelimiter } from './detectDelimiter';
+import { findFirstHeader } from './findFirstHeader';
 import { MAX_ROSTER_BYTES, MAX_ROSTER_MEGABYTES, MAX_ROSTER_ROW_COUNT } from './limits';
 import { readRows } from './readRows';
 import { splitBlocks } from './splitBlocks';
@@ -22,23 +22,23 @@ function parseRosterBytes(bytes: Uint8Array, { requiresClassColumn }: RosterPars
   const text = normalizeCsvText(decodeText(bytes));
   if (!/[^\s;,|"]/.test(text)) return { fileError: { code: 'empty_file' } };
 
-  const detection = detectDelimiter(text);
-  if ('missingColumns' in detection) {
-    const columns = detection.missingColumns.filter((column) => requiresClassColumn || column !== 'class');
+  const headerSearch = findFirstHeader(text);
+  if ('missingColumns' in headerSearch) {
+    const columns = headerSearch.missingColumns.filter((column) => requiresClassColumn || column !== 'class');
     return { fileError: { code: 'missing_column', columns } };
   }
 
-  const records = readCsvRecords(text, detection.delimiter, MAX_RECORD_COUNT + 1);
+  const records = readCsvRecords(text, headerSearch.delimiter, MAX_RECORD_COUNT + 1);
   if (records.length > MAX_RECORD_COUNT) return { fileError: TOO_MANY_ROWS };
 
-  const blocks = splitBlocks(records);
+  const blocks = splitBlocks(records, headerSearch.header);
   const hasClassColumn = blocks.some(({ columns }) => columns.class !== undefined);
   const isEOkulList = !hasClassColumn && blocks.some(({ titleClass }) => titleClass);
   if (requiresClassColumn && !hasClassColumn && !isEOkulList) {
     return { fileError: { code: 'missing_column', columns: ['class'] } };
   }
 
-  const rows = readRows(blocks, detection.delimiter);
+  const rows = readRows(blocks);
   if (rows.length === 0) return { fileError: { code: 'empty_file' } };
   return rows.length > MAX_ROSTER_ROW_COUNT
     ? { fileError: TOO_MANY_ROWS }

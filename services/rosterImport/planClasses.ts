@@ -1,5 +1,5 @@
 import { getClassNameKey, isValidName, normalizeName } from '@/services/roster/names';
-import type { PlannedClass, RosterImportOptions, RosterRow } from '@/types/rosterImport';
+import type { ParsedRoster, PlannedClass, RosterImportOptions } from '@/types/rosterImport';
 
 type TargetClass = Pick<PlannedClass, 'name' | 'classId'>;
 
@@ -7,7 +7,10 @@ type TargetClass = Pick<PlannedClass, 'name' | 'classId'>;
  * Maps each `RosterRow.className` to its class, with a `studentCount` of 0. Spellings of one name share
  * one object. The empty name has an entry only if the default class applies.
  */
-export function planClasses(rows: RosterRow[], options: RosterImportOptions): Map<string, PlannedClass> {
+export function planClasses(
+  { rows, isEOkulList }: ParsedRoster,
+  options: RosterImportOptions,
+): Map<string, PlannedClass> {
   const { existingClasses, defaultClassId, classRenames } = options;
   const renames = new Map(Object.entries(classRenames));
   const targetsByKey = new Map<string, TargetClass>(
@@ -36,10 +39,11 @@ export function planClasses(rows: RosterRow[], options: RosterImportOptions): Ma
     classesByRowName.set(className, getPlannedClass(className));
   });
 
-  // In a file that names other classes, a row without a class could belong to any of them.
+  // A row without a class could belong to any class that the file names, or to an unrecognised e-Okul title.
   const defaultClass = existingClasses.find(({ id }) => id === defaultClassId);
   const defaultKey = defaultClass && getClassNameKey(defaultClass.name);
-  if (defaultClass && [...classesBySourceKey.keys()].every((sourceKey) => sourceKey === defaultKey)) {
+  const namesOtherClass = [...classesBySourceKey.keys()].some((sourceKey) => sourceKey !== defaultKey);
+  if (defaultClass && !namesOtherClass && !isEOkulList) {
     classesByRowName.set('', getPlannedClass(defaultClass.name));
   }
   return classesByRowName;

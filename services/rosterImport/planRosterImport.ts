@@ -1,5 +1,4 @@
 import { listFilledClasses, planClasses } from './planClasses';
-import { validateNumber } from './validateValues';
 
 import { STUDENT_NUMBER_LENGTH } from '@/constants/limits';
 import type {
@@ -46,7 +45,7 @@ function planValidRow(
 /** Computes the preview of importing `roster` into one school. It changes none of its arguments. */
 export function planRosterImport(roster: ParsedRoster, options: RosterImportOptions): RosterImportPlan {
   const padsNumbers = roster.isEOkulList || options.addLeadingZeros;
-  const classesByRowName = planClasses(roster.rows, options);
+  const classesByRowName = planClasses(roster, options);
   const classNamesById = new Map(options.existingClasses.map(({ id, name }) => [id, name]));
   const studentsByNumber = new Map<string, ExistingStudent>();
   options.existingStudents.forEach((student) => studentsByNumber.set(student.number, student));
@@ -55,9 +54,9 @@ export function planRosterImport(roster: ParsedRoster, options: RosterImportOpti
   let canAddLeadingZeros = false;
 
   function planRow(row: RosterRow): PlannedRow {
-    if (row.error && validateNumber(row.number)) return createErrorRow(row, row.error);
     const isShort = row.number.length < STUDENT_NUMBER_LENGTH;
     const number = isShort && padsNumbers ? row.number.padStart(STUDENT_NUMBER_LENGTH, '0') : row.number;
+    // A row with an error still claims its number: the later row could be another student's typing error.
     const firstLine = firstLinesByNumber.get(number);
     if (firstLine === undefined) firstLinesByNumber.set(number, row.line);
 
@@ -65,8 +64,7 @@ export function planRosterImport(roster: ParsedRoster, options: RosterImportOpti
     const plannedClass = classesByRowName.get(row.className);
     if (!plannedClass) return createErrorRow(row, { code: 'missing_class' });
     if (isShort && !padsNumbers) {
-      canAddLeadingZeros ||=
-        firstLine === undefined && !firstLinesByNumber.has(number.padStart(STUDENT_NUMBER_LENGTH, '0'));
+      canAddLeadingZeros = true;
       return createErrorRow(row, { code: 'short_number', value: number });
     }
     if (firstLine !== undefined)

@@ -1,14 +1,17 @@
 import { alignColumns } from './alignColumns';
 import { type ClassLabel, parseClassText, readClassText, resolveClassNames } from './classNames';
 import type { CsvRecord } from './csvRecords';
-import { listUsedIndexes } from './headerColumns';
+import { listUsedIndexes, type StudentColumns } from './headerColumns';
 import type { RosterBlock } from './splitBlocks';
 import { cleanNumber, validateClassName, validateName, validateNumber } from './validateValues';
 
 import { normalizeName } from '@/services/roster/names';
 import type { RosterRow, RosterRowError } from '@/types/rosterImport';
 
-interface BlockShape {
+interface BlockLayout {
+  columns: StudentColumns;
+  /** Null if the block has a class column, which takes precedence. */
+  titleClass: ClassLabel | null;
   headerCellCount: number;
   usualCellCount: number;
   lastUsedIndex: number;
@@ -24,63 +27,26 @@ function findUsualCellCount(records: CsvRecord[]): number {
   return usualCellCount;
 }
 
+function computeBlockLayout(block: RosterBlock): BlockLayout {
+  const titleClass = block.columns.class === undefined ? block.titleClass : null;
+  const columns = titleClass ? alignColumns(block) : block.columns;
+  return {
+    columns,
+    titleClass,
+    headerCellCount: block.headerCells.length,
+    usualCellCount: findUsualCellCount(block.records),
+    lastUsedIndex: Math.max(...listUsedIndexes(columns)),
+  };
+}
+
 /** An unquoted delimiter in a name, or an omitted one, moves the following values into other columns. */
-function validateCellCount(cells: string[], shape: BlockShape): RosterRowError | null {
-  const { headerCellCount, usualCellCount, lastUsedIndex } = shape;
+function validateCellCount(cells: string[], layout: BlockLayout): RosterRowError | null {
+  const { headerCellCount, usualCellCount, lastUsedIndex } = layout;
   if (cells.length <= lastUsedIndex) return { code: 'too_few_cells' };
   if (cells.length <= headerCellCount) return null;
   const hasExtraValue = cells.slice(headerCellCount).some(Boolean);
   const mayHaveDisplacedEmptyCell = cells.length > usualCellCount && lastUsedIndex < headerCellCount - 1;
   return hasExtraValue || mayHaveDisplacedEmptyCell ? { code: 'too_many_cells' } : null;
-}
-
-/** A quote that opens in one row and closes in a later row makes one cell of both. */
-function spansRows(nameText: string, delimiter: string): boolean {
-  return nameText.includes('\n') && nameText.includes(delimiter);
-}
-
-/** Reads and validates the student rows of all blocks. */
-export function readRows(blocks: RosterBlock[], delimiter: string): RosterRow[] {
-  const rows: RosterRow[] = [];
-  const rowLabels: ClassLabel[] = [];
-  const labelsByText = new Map<string, ClassLabel>();
-
-  function getClassLabel(classText: string): ClassLabel {
-    let label = labelsByText.get(classText);
-    if (!label) labelsByText.set(classText, (label = parseClassText(classText)));
-    return label;
-  }
-
-  for (const block of blocks) {
-    const titleClass = block.columns.class === undefined ? block.titleClass : null;
-    const columns = titleClass ? alignColumns(block) : block.columns;
-    const shape = {
-      headerCellCount: block.headerCells.length,
-      usualCellCount: findUsualCellCount(block.records),
-      lastUsedIndex: Math.max(...listUsedIndexes(columns)),
-    };
-    for (const { line, cells, hasUnclosedQuote } of block.records) {
-      const number = cleanNumber(cells[columns.number] ?? '');
-      const nameParts = columns.nameParts.map((index) => cells[index] ?? '');
-      const nameText = nameParts.join(' ');
-      const name = normalizeName(nameText);
-      if (!number && !name) continue;
-
-      const classText = readClassText(cells, columns);
-      const isMalformed = hasUnclosedQuote || spansRows(nameText + classText, delimiter);
-      // Every e-Okul student has a surname, so an empty part means that the value is in another column.
-      const isNameIncomplete = titleClass !== null && nameParts.includes('');
-      const error: RosterRowError | null = isMalformed
-        ? { code: 'unclosed_quote' }
-        : (validateCellCount(cells, shape) ??
-          validateNumber(number) ??
-          validateName(isNameIncomplete ? '' : name));
-      rows.push({ line, number, name, className: '', error });
-      rowLabels.push(titleClass ?? getClassLabel(classText));
-    }
-  }
-  assignClassNames(rows, rowLabels);
-  return rows;
 }
 
 function assignClassNames(rows: RosterRow[], rowLabels: ClassLabel[]): void {
@@ -93,4 +59,47 @@ function assignClassNames(rows: RosterRow[], rowLabels: ClassLabel[]): void {
     row.className = rowClass.name;
     row.error ??= rowClass.error;
   });
+}
+
+/** Reads a row without its class. Returns null for a record with neither a number nor a name. */
+function readStudent(record: CsvRecord, layout: BlockLayout): RosterRow | null {
+  const { line, cells, hasUnclosedQuote } = record;
+  const number = cleanNumber(cells[layout.columns.number] ?? '');
+  const nameParts = layout.columns.nameParts.map((index) => cells[index] ?? '');
+  const name = normalizeName(nameParts.join(' '));
+  if (!number && !name) return null;
+
+  // Every e-Okul student has a surname, so an empty part means that the value is in another column.
+  const isNameIncomplete = layout.titleClass !== null && nameParts.includes('');
+  const error: RosterRowError | null = hasUnclosedQuote
+    ? { code: 'unclosed_quote' }
+    : (validateCellCount(cells, layout) ??
+      validateNumber(number) ??
+      validateName(isNameIncomplete ? '' : name));
+  return { line, number, name, className: '', error };
+}
+
+/** Reads and validates the student rows of all blocks. */
+export function readRows(blocks: RosterBlock[]): RosterRow[] {
+  const rows: RosterRow[] = [];
+  const rowLabels: ClassLabel[] = [];
+  const labelsByText = new Map<string, ClassLabel>();
+
+  function getClassLabel(classText: string): ClassLabel {
+    const label = labelsByText.get(classText) ?? parseClassText(classText);
+    labelsByText.set(classText, label);
+    return label;
+  }
+
+  for (const block of blocks) {
+    const layout = computeBlockLayout(block);
+    for (const record of block.records) {
+      const row = readStudent(record, layout);
+      if (!row) continue;
+      rows.push(row);
+      rowLabels.push(layout.titleClass ?? getClassLabel(readClassText(record.cells, layout.columns)));
+    }
+  }
+  assignClassNames(rows, rowLabels);
+  return rows;
 }

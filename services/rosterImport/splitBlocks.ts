@@ -1,101 +1,84 @@
-import { type ClassLabel, parseEOkulClass } from './classNames';
+import { classifyRecord } from './classifyRecord';
+import type { ClassLabel } from './classNames';
 import type { CsvRecord } from './csvRecords';
-import { findHeaderColumns, hasStudentColumns, type StudentColumns } from './headerColumns';
+import type { StudentColumns } from './headerColumns';
 
-import { foldForSearch } from '@/services/roster/names';
-
-/** The student records under one header. */
-export interface RosterBlock {
+export interface RosterHeader {
   headerCells: string[];
   columns: StudentColumns;
-  /** The class in the e-Okul title above the header. */
+}
+
+/** Consecutive student records with the same header and title. */
+export interface RosterBlock extends RosterHeader {
+  /** The class in the e-Okul title above the records. */
   titleClass: ClassLabel | null;
   records: CsvRecord[];
 }
 
-const DIGITS = /^\d+$/;
-const STUDENT_NUMBER = /^\d{5}$/;
-
-// These match text from `foldForSearch`.
-const TOTALS =
-  /^(?:(?:genel |grand )?(?:toplam|total)(?: ogrenci| students)?|(?:\S+ )?(?:ogrenci sayisi|mevcudu?))[\s:\d]*$/;
-const REPORT_TITLE = /^t\.\s?c\.|(?:valiligi|kaymakamligi|mudurlugu|bakanligi|sinif listesi|class list)$/;
-const PAGE_DETAIL =
-  /^(?:sinif (?:rehber )?(?:ogretmeni|mudur|baskan)|[a-z]{3}\d{5}(?:r\d+)?$|(?:sayfa|page)[\s:]*\d)/;
-const PRINT_DATE = /^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}(?:[\s\d:./-]|[ap]m|sayfa)*$/;
-
-/** True for nearly every student and for no other record, so that most records skip the slower checks. */
-function isPlainlyStudent({ cells }: CsvRecord, columns: StudentColumns): boolean {
-  const number = cells[columns.number] ?? '';
-  if (STUDENT_NUMBER.test(number)) return true;
-  return DIGITS.test(number) && DIGITS.test(cells[0]);
-}
-
-function classifyRecord({ cells }: CsvRecord): 'blockBoundary' | 'pageDetail' | 'other' {
-  const filledCells = cells.filter(Boolean);
-  const firstText = foldForSearch(filledCells[0]).replace(/\s+/g, ' ');
-  if (TOTALS.test(firstText) || (filledCells.length === 1 && REPORT_TITLE.test(firstText)))
-    return 'blockBoundary';
-  const isPrintDate = PRINT_DATE.test(filledCells.join(' ').toLowerCase());
-  return isPrintDate || PAGE_DETAIL.test(firstText) ? 'pageDetail' : 'other';
-}
-
-/** Text in the first cell alone, unless that cell could be a student's number or name. */
-function isTitle({ cells }: CsvRecord, columns: StudentColumns): boolean {
-  const isSingleCell = cells[0] !== '' && cells.filter(Boolean).length === 1;
-  return isSingleCell && !DIGITS.test(cells[0]) && !columns.nameParts.includes(0);
-}
+/** Above the first header, a record with fewer values is a title, even if it starts with a year. */
+const MIN_STUDENT_VALUE_COUNT = 3;
 
 /**
- * Groups the student records by header, and drops titles and footers. A record that is not recognised as
- * one of those stays, so that the preview reports it as an error.
+ * Groups the student records by header and title, and drops titles and footers. A record that is not
+ * recognised as one of those stays, so that the preview reports it as an error.
  */
-export function splitBlocks(records: CsvRecord[]): RosterBlock[] {
-  const blocks: RosterBlock[] = [];
-  let block: RosterBlock | undefined;
-  // Cleared by totals and by any other title, so that a block never inherits the previous block's class.
-  let titleClass: ClassLabel | null = null;
-  let isTitleNew = false;
+export function splitBlocks(records: CsvRecord[], firstHeader: RosterHeader): RosterBlock[] {
+  let block: RosterBlock = { ...firstHeader, titleClass: null, records: [] };
+  const blocks = [block];
+  let isAboveFirstHeader = true;
+  let isInTitle = false;
+  let pendingTextCount = 0;
 
-  function addStudent(currentBlock: RosterBlock, record: CsvRecord): void {
-    if (currentBlock.titleClass !== titleClass) {
-      block = { ...currentBlock, titleClass, records: [record] };
-      blocks.push(block);
-    } else {
-      currentBlock.records.push(record);
-    }
+  function startBlock(changes: Partial<RosterBlock>): void {
+    block = { ...block, ...changes, records: [] };
+    blocks.push(block);
+  }
+
+  /** Keeps a block with an unrecognised title from inheriting the previous block's class. */
+  function endClass(): void {
+    if (block.titleClass && !isInTitle) startBlock({ titleClass: null });
+  }
+
+  /** Single texts directly above a header or a class title belong to that title. */
+  function dropPendingTexts(): void {
+    block.records.length -= pendingTextCount;
   }
 
   records.forEach((record, recordIndex) => {
-    if (block && isPlainlyStudent(record, block.columns)) {
-      isTitleNew = false;
-      return addStudent(block, record);
+    const kind = classifyRecord(records, recordIndex, block.columns);
+    switch (kind.type) {
+      case 'header':
+        dropPendingTexts();
+        startBlock({ headerCells: record.cells, columns: kind.columns });
+        isAboveFirstHeader = false;
+        isInTitle = false;
+        break;
+      case 'classTitle':
+        dropPendingTexts();
+        startBlock({ titleClass: kind.titleClass });
+        isInTitle = true;
+        break;
+      case 'classBoundary':
+        endClass();
+        return;
+      case 'pageDetail':
+        return;
+      case 'singleText':
+        endClass();
+        block.records.push(record);
+        pendingTextCount++;
+        return;
+      case 'numberedStudent':
+        if (isAboveFirstHeader && record.cells.filter(Boolean).length < MIN_STUDENT_VALUE_COUNT) return;
+        block.records.push(record);
+        isInTitle = false;
+        break;
+      case 'unknown':
+        if (isAboveFirstHeader) return;
+        block.records.push(record);
+        break;
     }
-
-    const columns = findHeaderColumns(records, recordIndex);
-    if (hasStudentColumns(columns)) {
-      while (block?.records.length && isTitle(block.records[block.records.length - 1], block.columns)) {
-        block.records.pop();
-      }
-      block = { headerCells: record.cells, columns, titleClass, records: [] };
-      blocks.push(block);
-      isTitleNew = false;
-      return;
-    }
-
-    const hasClassCell = block?.columns.class !== undefined && record.cells.filter(Boolean).length > 1;
-    const recordClass = hasClassCell ? null : parseEOkulClass(record.cells.join(' '));
-    if (recordClass) {
-      titleClass = recordClass;
-      isTitleNew = true;
-      return;
-    }
-
-    const kind = classifyRecord(record);
-    if (kind === 'pageDetail') return;
-    const endsClass = kind === 'blockBoundary' || (block !== undefined && isTitle(record, block.columns));
-    if (endsClass && !isTitleNew) titleClass = null;
-    if (block && kind === 'other') addStudent(block, record);
+    pendingTextCount = 0;
   });
   return blocks;
 }

@@ -3,6 +3,7 @@ import { foldForSearch, isValidName } from '@/services/roster/names';
 import type { RosterRowError } from '@/types/rosterImport';
 
 const VALID_NUMBER = new RegExp(`^(?!0+$)\\d{1,${STUDENT_NUMBER_LENGTH}}$`);
+const NUMBER_OR_CLASS = /^\d[\d\s.,:/-]*\S{0,2}$/;
 const SPREADSHEET_ERROR = /^#\S+$/;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|oca|sub|nis|haz|tem|agu|eyl|eki|kas|ara)';
 // Excel reads a typed "9-1" as a date, and "9 A" as 9:00 AM.
@@ -22,8 +23,7 @@ export function validateNumber(value: string): RosterRowError | null {
 
 export function validateName(value: string): RosterRowError | null {
   if (!value) return { code: 'missing_name' };
-  // A leading digit is the sign of a number, a class or a date in the name column.
-  if (/^\d/.test(value) || SPREADSHEET_ERROR.test(value)) return { code: 'invalid_name', value };
+  if (NUMBER_OR_CLASS.test(value) || SPREADSHEET_ERROR.test(value)) return { code: 'invalid_name', value };
   return isValidName(value) ? null : { code: 'name_too_long', maxLength: MAX_NAME_LENGTH };
 }
 

@@ -1,5 +1,6 @@
 import { readCsvRecords } from './csvRecords';
 import { findHeaderColumns, hasStudentColumns, listMissingColumns } from './headerColumns';
+import type { RosterHeader } from './splitBlocks';
 
 import type { RosterColumn } from '@/types/rosterImport';
 
@@ -8,10 +9,12 @@ const HEADER_SEARCH_LENGTH = 64 * 1024;
 const HEADER_SEARCH_RECORD_COUNT = 60;
 
 /**
- * Finds the delimiter under which a record is a header. Counting delimiters instead would be misled by
- * titles and by names with commas. Without a header, lists what the closest record lacks.
+ * Finds the header, and with it the delimiter: counting delimiters instead would be misled by titles and by
+ * names with commas. Without a header, lists what the closest record lacks.
  */
-export function detectDelimiter(text: string): { delimiter: string } | { missingColumns: RosterColumn[] } {
+export function findFirstHeader(
+  text: string,
+): { delimiter: string; header: RosterHeader } | { missingColumns: RosterColumn[] } {
   const leadingText = `${text.slice(0, HEADER_SEARCH_LENGTH)}\n`;
   let fewestMissingColumns: RosterColumn[] = ['number', 'name', 'class'];
   for (const delimiter of DELIMITERS) {
@@ -19,7 +22,8 @@ export function detectDelimiter(text: string): { delimiter: string } | { missing
     const records = readCsvRecords(leadingText, delimiter, HEADER_SEARCH_RECORD_COUNT);
     for (let recordIndex = 0; recordIndex < records.length; recordIndex++) {
       const columns = findHeaderColumns(records, recordIndex);
-      if (hasStudentColumns(columns)) return { delimiter };
+      if (hasStudentColumns(columns))
+        return { delimiter, header: { headerCells: records[recordIndex].cells, columns } };
       const missingColumns = listMissingColumns(columns);
       if (missingColumns.length < fewestMissingColumns.length) fewestMissingColumns = missingColumns;
     }
