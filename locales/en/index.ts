@@ -15,4 +15,5 @@ export { settings } from './settings';
 export { statistics } from './statistics';
 export { supporter } from './supporter';
 export { tests } from './tests';
+export { validation } from './validation';
 export { workbook } from './workbook';

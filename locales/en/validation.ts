@@ -1,0 +1,16 @@
+export const validation = {
+  nameInvalid: 'Enter a name of 1 to 80 characters',
+  classNameUsed: 'This school already has a class with this name',
+  numberInvalid: 'Enter a number from 00001 to 99999',
+  numberUsed: 'Number already used',
+  classRequired: 'Choose at least one class',
+  groupRequired: 'Choose at least one group',
+  usedQuestionCountInvalid: 'Enter a number from 1 up to the form’s questions',
+  pointInvalid: 'Enter a number above 0, up to 1000',
+  keyIncomplete: 'Every question needs a key',
+  formTypeLocked: 'The form type cannot change once the test has results',
+  groupLocked: 'A group with results cannot be removed',
+  classLocked: 'A class with results cannot be taken off the test',
+  formTypeDiffers: 'Form type differs from the test',
+  recordMissing: 'This was deleted, so nothing was saved',
+};

@@ -1,0 +1,41 @@
+import type { Database, SqlConnection, SqlValue } from '@/types/database';
+
+import { migrateDatabase } from './migrateDatabase';
+import { MIGRATIONS } from './migrations';
+import { commitOrRollBack } from './transaction';
+
+export function openDatabase(connection: SqlConnection): Database {
+  migrateDatabase(connection, MIGRATIONS);
+
+  const listeners = new Set<() => void>();
+  let revision = 0;
+  let isInTransaction = false;
+
+  function runTransaction<Value>(callback: () => Value): Value {
+    if (isInTransaction) return callback();
+
+    let value: Value;
+    isInTransaction = true;
+    try {
+      value = commitOrRollBack(connection, callback);
+    } finally {
+      isInTransaction = false;
+    }
+    revision += 1;
+    listeners.forEach((listener) => listener());
+    return value;
+  }
+
+  return {
+    getAll: <Row>(sql: string, parameters: SqlValue[] = []) => connection.getAll<Row>(sql, parameters),
+    getFirst: <Row>(sql: string, parameters: SqlValue[] = []) =>
+      connection.getAll<Row>(sql, parameters)[0] ?? null,
+    run: (sql, parameters = []) => runTransaction(() => connection.run(sql, parameters)),
+    runTransaction,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    getRevision: () => revision,
+  };
+}

@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { FormsPerPage, TemplateId } from './forms';
+import type { Group, TestDetails } from './tests';
+
+export type TabParamList = {
+  Home: undefined;
+  Tests: undefined;
+  Forms: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SchoolEdit: { schoolId?: string };
+  ClassEdit: { schoolId: string; classId?: string };
+  ClassDetail: { classId: string };
+  StudentEdit: { classId: string; studentId?: string };
+  StudentDetail: { studentId: string };
+  ImportCsv: { schoolId?: string; classId?: string };
+
+  /** testId edits a test, sourceTestId duplicates one, and classId preselects a class for a new one. */
+  TestEdit: { testId?: string; sourceTestId?: string; classId?: string };
+  /** details holds the unsaved changes from TestEdit. group and questionNumber select a row. */
+  AnswerKey: {
+    testId?: string;
+    sourceTestId?: string;
+    details?: TestDetails;
+    group?: Group;
+    questionNumber?: number;
+  };
+  TestStatistics: { testId: string };
+
+  Scan: { testId?: string };
+  ResultDetail: { resultId: string };
+  ManualEntry: { testId: string; studentId?: string };
+  Review: { testId: string };
+
+  /** With testId, the screen also offers that test's named sheets. */
+  FormDetail: { templateId: TemplateId; testId?: string };
+  FormViewer: { templateId: TemplateId; formsPerPage: FormsPerPage };
+
+  Donate: undefined;
+  About: undefined;
+  Feedback: undefined;
+  Backup: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;
