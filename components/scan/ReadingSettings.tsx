@@ -1,0 +1,3 @@
+export function ReadingSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultPenaltySetting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClassRanking(_props: { classId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StudentScores(_props: { studentId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TestActionsSheet(_props: { testId: string; onClose(): void }): null {
+  return null;
+}
