@@ -1,0 +1,3 @@
+import type { Camera } from '@/types/camera';
+
+export const phoneCamera: Camera = { View: () => null };
