@@ -1,0 +1,3 @@
+import type { PdfView } from '@/types/printing';
+
+export const BrowserPdfView: PdfView = () => null;
