@@ -1,7 +1,89 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { ClassFilter } from '@/components/tests/ClassFilter';
+import { NoTestsState } from '@/components/tests/NoTestsState';
+import { TestCard } from '@/components/tests/TestCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListContent } from '@/components/ui/ListContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SearchField } from '@/components/ui/SearchField';
+import { useLocale } from '@/hooks/useLocale';
+import { useQuery } from '@/hooks/useQuery';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { listTestedClasses, listTests, TEST_PAGE_SIZE } from '@/services/tests/listTests';
+
+const NO_FILTER = { classId: null as string | null, searchText: '', limit: TEST_PAGE_SIZE };
 
 export function TestsScreen(): ReactElement {
-  return <Screen title="Tests">{null}</Screen>;
+  const navigation = useStackNavigation();
+  const { t } = useLocale();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const classes = useQuery(listTestedClasses);
+  // The chosen class has no chip once it or its last test is deleted.
+  const classId = classes.find(({ id }) => id === filter.classId)?.id ?? null;
+  const { summaries, hasMore } = useQuery(listTests, classId, filter.searchText, filter.limit);
+
+  if (classes.length === 0) {
+    return (
+      <Screen title={t('common.tabs.Tests')}>
+        <ScrollContent>
+          <NoTestsState />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.Tests')}
+      actions={
+        <IconButton
+          icon="add"
+          color="onPrimary"
+          background="primary"
+          label={t('tests.create')}
+          onPress={() => navigation.navigate('TestEdit', { classId: classId ?? undefined })}
+        />
+      }
+    >
+      <ListContent
+        data={summaries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TestCard summary={item} />}
+        onEndReachedThreshold={1}
+        onEndReached={() => hasMore && setFilter({ ...filter, limit: filter.limit + TEST_PAGE_SIZE })}
+        header={
+          <>
+            <SearchField
+              placeholder={t('tests.search')}
+              value={filter.searchText}
+              onChangeText={(searchText) => setFilter({ classId, searchText, limit: TEST_PAGE_SIZE })}
+            />
+            {classes.length > 1 && (
+              <ClassFilter
+                classes={classes}
+                selectedClassId={classId}
+                onSelect={(id) => setFilter({ ...filter, classId: id, limit: TEST_PAGE_SIZE })}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            tone="neutral"
+            title={t('tests.noMatch.title')}
+            message={t('tests.noMatch.message')}
+            action={{
+              label: t('tests.noMatch.action'),
+              variant: 'secondary',
+              onPress: () => setFilter(NO_FILTER),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }
