@@ -8,6 +8,8 @@ export interface EmptyBubbleModel {
   /** Per interior pixel. Both are highest at the centre, where the printed labels are. */
   pixelMeans: Float32Array;
   pixelDeviations: Float32Array;
+  /** Per sector of the outline. Motion blur fades some sectors more than others. */
+  outlineContrasts: number[];
 }
 
 export interface SheetLevels {
@@ -21,7 +23,7 @@ export interface SheetLevels {
 /** Labels differ by less than this darkness. Most bubbles are empty, so the median bubble is. */
 const EMPTY_DARKNESS_RANGE = 0.04;
 /** In photographs of real sheets, empty bubbles stay under a contrast of 0.05 and marks reach 0.12 or more. */
-const MIN_MARK_CONTRAST = 0.08;
+export const MIN_MARK_CONTRAST = 0.08;
 /** The median contrast of real pencil marks. */
 const TYPICAL_MARK_CONTRAST = 0.48;
 
@@ -42,7 +44,10 @@ function modelEmptyBubble(bubbles: BubbleSample[]): EmptyBubbleModel {
   const pixelDeviations = squareSums.map((squareSum, index) =>
     Math.sqrt(Math.max(0, squareSum / emptyBubbles.length - pixelMeans[index] ** 2)),
   );
-  return { meanDarkness: computeMean(pixelMeans), pixelMeans, pixelDeviations };
+  const outlineContrasts = bubbles[0].outlineContrasts.map((_, sectorIndex) =>
+    computeMean(emptyBubbles.map((bubble) => bubble.outlineContrasts[sectorIndex])),
+  );
+  return { meanDarkness: computeMean(pixelMeans), pixelMeans, pixelDeviations, outlineContrasts };
 }
 
 /** Returns the fraction of an empty bubble's light that the pencil in bubble absorbs. */

@@ -21,19 +21,19 @@ function formatAnswer({ markedIndexes }: FieldDecision): string {
   return markedIndexes.length === 0 ? BLANK_ANSWER : OPTION_LETTERS[markedIndexes[0]];
 }
 
-/** Decides every field. A field with a hidden bubble is uncertain, whatever its other bubbles show. */
+/** Decides every field. A hidden field is uncertain, whatever its bubbles show. */
 export function composeReading(
   templateId: TemplateId,
   fields: SheetFields<BubbleSample>,
   levels: SheetLevels,
-  hiddenBubbles: Set<BubbleSample>,
+  hiddenFields: Set<BubbleSample[]>,
 ): SheetReading {
   function readField(
     field: BubbleSample[],
     measureFill: (bubble: BubbleSample) => BubbleFill,
   ): FieldDecision {
     const { markedIndexes, isUncertain } = decideField(field.map(measureFill));
-    return { markedIndexes, isUncertain: isUncertain || field.some((bubble) => hiddenBubbles.has(bubble)) };
+    return { markedIndexes, isUncertain: isUncertain || hiddenFields.has(field) };
   }
 
   const measureIdentityFill = createFillMeter(levels.empty, levels.identityContrast);

@@ -1,5 +1,6 @@
-import { BUBBLE_PITCH_MM } from '@/services/forms/geometry';
+import { BUBBLE_DIAMETER_MM, BUBBLE_PITCH_MM } from '@/services/forms/geometry';
 import { computeMedian } from '@/services/reader/quantiles';
+import { createRing } from '@/services/reader/sampling';
 import type { PixelLocator } from '@/services/reader/sheet/createPixelLocator';
 import {
   averageAt,
@@ -9,30 +10,53 @@ import {
 } from '@/services/reader/sheet/sheetImage';
 import type { Point } from '@/types/forms';
 
-import { LABEL_OFFSETS, OUTLINE_OFFSETS } from './bubbleShapes';
+import { LABEL_OFFSETS } from './bubbleShapes';
 
 /** The area between two columns of alignment marks, two rows high. It bends too little to need two shifts. */
 const TILE_SIZE_MM = { width: 40, height: 2 * BUBBLE_PITCH_MM };
-/** A fold between two rows of alignment marks leaves up to this error after interpolation. */
-const SHIFT_OFFSETS = toIndexOffsets(createSquareGrid(1, 1 / PIXELS_PER_MM));
-const SPARSE_OUTLINE_OFFSETS = OUTLINE_OFFSETS.filter((_, index) => index % 2 === 0);
+/** With the fine steps, these reach the 1 mm error that a fold leaves after interpolation. */
+const COARSE_STEPS = toIndexOffsets(createSquareGrid(2 / PIXELS_PER_MM, 2 / PIXELS_PER_MM));
+const FINE_STEPS = toIndexOffsets(createSquareGrid(1 / PIXELS_PER_MM, 1 / PIXELS_PER_MM));
+const OUTLINE_OFFSETS = toIndexOffsets(createRing(BUBBLE_DIAMETER_MM / 2, 24));
 
-/** Returns the shift that best fits the printed outlines. Pencil would attract it, so only the lighter half counts. */
-function findOutlineShift(darkness: Float32Array, centers: number[]): number {
+/** Returns the step that puts the most print on the outlines around centers. */
+function findBestStep(darkness: Float32Array, centers: number[], steps: number[]): number {
+  let bestStep = 0;
+  let bestScore = -Infinity;
+  for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) {
+    let score = 0;
+    for (let index = 0; index < centers.length; index++) {
+      score += averageAt(darkness, centers[index] + steps[stepIndex], OUTLINE_OFFSETS);
+    }
+    if (score > bestScore) {
+      bestScore = score;
+      bestStep = steps[stepIndex];
+    }
+  }
+  return bestStep;
+}
+
+/** Returns the shift that fits a tile to its outlines. Pencil would attract it, so only the lighter half counts. */
+function findTileShift(darkness: Float32Array, centers: number[]): number {
   const levels = centers.map((center) => averageAt(darkness, center, LABEL_OFFSETS));
   const medianLevel = computeMedian(levels);
-  const outlines = centers
-    .filter((_, index) => levels[index] <= medianLevel)
-    .flatMap((center) => SPARSE_OUTLINE_OFFSETS.map((offset) => center + offset));
-  const scores = SHIFT_OFFSETS.map((shift) => averageAt(darkness, shift, outlines));
-  return SHIFT_OFFSETS[scores.indexOf(Math.max(...scores))];
+  const emptyCenters = centers.filter((_, index) => levels[index] <= medianLevel);
+  const coarseStep = findBestStep(darkness, emptyCenters, COARSE_STEPS);
+  return (
+    coarseStep +
+    findBestStep(
+      darkness,
+      emptyCenters.map((center) => center + coarseStep),
+      FINE_STEPS,
+    )
+  );
 }
 
 function getTileKey({ x, y }: Point): string {
   return `${Math.floor(x / TILE_SIZE_MM.width)},${Math.floor(y / TILE_SIZE_MM.height)}`;
 }
 
-/** Returns the pixel index of each bubble's centre, fitted tile by tile to the printed outlines. */
+/** Returns the pixel index of each bubble's centre, fitted to the printed outlines by tile, then singly. */
 export function locateBubbles(darkness: Float32Array, locatePixel: PixelLocator, bubbles: Point[]): number[] {
   const centers = bubbles.map(locatePixel);
   const tiles = new Map<string, number[]>();
@@ -41,11 +65,11 @@ export function locateBubbles(darkness: Float32Array, locatePixel: PixelLocator,
     tiles.set(key, (tiles.get(key) ?? []).concat(bubbleIndex));
   });
   tiles.forEach((bubbleIndexes) => {
-    const shift = findOutlineShift(
+    const shift = findTileShift(
       darkness,
       bubbleIndexes.map((bubbleIndex) => centers[bubbleIndex]),
     );
     for (const bubbleIndex of bubbleIndexes) centers[bubbleIndex] += shift;
   });
-  return centers;
+  return centers.map((center) => center + findBestStep(darkness, [center], FINE_STEPS));
 }

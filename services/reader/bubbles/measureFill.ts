@@ -1,4 +1,6 @@
-import { measureContrast, type EmptyBubbleModel } from './calibrateLevels';
+import { computeMean } from '@/services/reader/quantiles';
+
+import { measureContrast, MIN_MARK_CONTRAST, type EmptyBubbleModel } from './calibrateLevels';
 import type { BubbleSample } from './sampleBubbles';
 
 export interface BubbleFill {
@@ -6,12 +8,17 @@ export interface BubbleFill {
   darkPixelRatio: number;
   /** The bubble's contrast as a fraction of this student's usual mark. */
   strength: number;
+  /** Whether there is pencil that could be a very light mark, or a ring drawn on the outline. */
+  hasTrace: boolean;
 }
 
 /** A student's lightest mark can be 54% of their usual one, and must still count as dark. */
 const DARK_PIXEL_STRENGTH = 0.45;
 /** A pixel within this many standard deviations of an empty bubble's is label or noise. */
 const NOISE_DEVIATIONS = 2;
+const MIN_TRACE_STRENGTH = 0.15;
+/** A neighbour's overfilled mark darkens the outline less than this. */
+const MIN_OUTLINE_TRACE_STRENGTH = 0.3;
 
 /** Returns a function that measures a bubble against the sheet's empty bubbles and usual mark. */
 export function createFillMeter(
@@ -27,6 +34,10 @@ export function createFillMeter(
       ),
   );
   const pixelCount = thresholds.length;
+  const minTraceContrast = Math.min(markContrast * MIN_TRACE_STRENGTH, MIN_MARK_CONTRAST);
+  const minOutlineTraceContrast =
+    computeMean(empty.outlineContrasts) +
+    Math.max(markContrast * MIN_OUTLINE_TRACE_STRENGTH, MIN_MARK_CONTRAST);
 
   return (bubble) => {
     const { interior } = bubble;
@@ -34,9 +45,12 @@ export function createFillMeter(
     for (let index = 0; index < pixelCount; index++) {
       if (interior[index] > thresholds[index]) darkPixelCount++;
     }
+    const contrast = measureContrast(bubble, empty);
     return {
       darkPixelRatio: darkPixelCount / pixelCount,
-      strength: measureContrast(bubble, empty) / markContrast,
+      strength: contrast / markContrast,
+      hasTrace:
+        contrast >= minTraceContrast || computeMean(bubble.outlineContrasts) >= minOutlineTraceContrast,
     };
   };
 }

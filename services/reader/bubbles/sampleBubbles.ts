@@ -1,22 +1,25 @@
-import { CLIPPED_LEVEL } from '@/services/reader/sampling';
+import { computeMedian } from '@/services/reader/quantiles';
 import type { PixelLocator } from '@/services/reader/sheet/createPixelLocator';
 import { getPaperLevel } from '@/services/reader/sheet/estimatePaperLevels';
 import type { Sheet } from '@/services/reader/sheet/normalizeLighting';
 import { averageAt } from '@/services/reader/sheet/sheetImage';
 import type { FormTemplate } from '@/types/forms';
 
-import { INTERIOR_OFFSETS, LABEL_OFFSETS, OUTLINE_OFFSETS, SURROUND_OFFSETS } from './bubbleShapes';
+import { INTERIOR_OFFSETS, LABEL_OFFSETS, OUTLINE_SECTOR_OFFSETS, SURROUND_OFFSETS } from './bubbleShapes';
 import { locateBubbles } from './locateBubbles';
 
 /** Darkness values (0 for paper, 1 for black) in and around one bubble. */
 export interface BubbleSample {
+  /** The pixel index of the centre. */
+  center: number;
+  /** Per pixel of INTERIOR_OFFSETS. */
   interior: Float32Array;
-  outline: Float32Array;
-  surround: Float32Array;
   meanDarkness: number;
   labelDarkness: number;
+  /** Per sector of the outline, how much darker it is than the paper around the bubble. */
+  outlineContrasts: number[];
+  /** The luminance of the paper. */
   paperLevel: number;
-  isClipped: boolean;
 }
 
 /** A field is the bubbles among which the student chooses one. */
@@ -38,15 +41,17 @@ function gatherPixels(darkness: Float32Array, center: number, offsets: number[])
 }
 
 function sampleBubble({ darkness, paperLevels }: Sheet, center: number): BubbleSample {
-  const paperLevel = getPaperLevel(paperLevels, center);
+  // The median ignores a neighbour's mark that reaches into the surround.
+  const surroundDarkness = computeMedian(gatherPixels(darkness, center, SURROUND_OFFSETS));
   return {
+    center,
     interior: gatherPixels(darkness, center, INTERIOR_OFFSETS),
-    outline: gatherPixels(darkness, center, OUTLINE_OFFSETS),
-    surround: gatherPixels(darkness, center, SURROUND_OFFSETS),
     meanDarkness: averageAt(darkness, center, INTERIOR_OFFSETS),
     labelDarkness: averageAt(darkness, center, LABEL_OFFSETS),
-    paperLevel,
-    isClipped: paperLevel >= CLIPPED_LEVEL,
+    outlineContrasts: OUTLINE_SECTOR_OFFSETS.map(
+      (offsets) => averageAt(darkness, center, offsets) - surroundDarkness,
+    ),
+    paperLevel: getPaperLevel(paperLevels, center),
   };
 }
 

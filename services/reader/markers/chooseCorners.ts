@@ -17,7 +17,7 @@ const SEARCH_OFFSETS = [
 /** From any point inside a mark, this distance along an axis is paper. */
 const PAPER_PROBE_DISTANCE_MM = 3.5;
 /** Blur leaves a small mark lighter than a corner marker. */
-const MIN_MARK_TO_MARKER_DARKNESS = 0.5;
+const MIN_MARK_TO_MARKER_DARKNESS = 0.35;
 /** A wrong orientation loses more than this; a hand over a few marks loses less. */
 const MAX_PENALTY = ALIGNMENT_MARKS.length * 0.45;
 /** A wrong hypothesis does not come this close to a full match, so the search stops. */

@@ -13,11 +13,15 @@ export type Quadrilateral = [MarkerCandidate, MarkerCandidate, MarkerCandidate, 
 
 /** How far blur, ink spread and curl can move a marker's area from the area that the perspective predicts. */
 const MAX_AREA_FACTOR = 2;
+/** At a tilt of 45° and from close by, the near marker of a side has this many times the far one's area. */
+const MAX_PERSPECTIVE_AREA_FACTOR = 6;
 /** Side lengths in marker sizes, widened for foreshortening at a tilt of 45°. */
 const MIN_SIDE_LENGTH = (FORM_WIDTH_MM / CORNER_MARKER_SIZE_MM) * 0.65;
 const MAX_SIDE_LENGTH = (FORM_HEIGHT_MM / CORNER_MARKER_SIZE_MM) * 1.6;
 
 function canShareSide(first: MarkerCandidate, second: MarkerCandidate): boolean {
+  if (first.area > second.area * MAX_PERSPECTIVE_AREA_FACTOR) return false;
+  if (second.area > first.area * MAX_PERSPECTIVE_AREA_FACTOR) return false;
   const markerSize = (first.area * second.area) ** 0.25;
   const sideLength = Math.hypot(first.x - second.x, first.y - second.y) / markerSize;
   return sideLength > MIN_SIDE_LENGTH && sideLength < MAX_SIDE_LENGTH;

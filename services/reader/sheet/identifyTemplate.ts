@@ -18,6 +18,11 @@ export function readTypeCode(
   ).join('');
 }
 
+/** Whether typeCode has a valid checksum, as the code of a later form version would. */
+export function isWellFormed(typeCode: string): boolean {
+  return encodeTypeCode(parseInt(typeCode.slice(0, TYPE_CODE_CELLS.length / 2), 2)) === typeCode;
+}
+
 /** All 16 bits must match, so one misread cell gives no template instead of another one. */
 export function findTemplate(typeCode: string): FormTemplate | undefined {
   return FORM_TEMPLATES.find(({ templateNumber }) => encodeTypeCode(templateNumber) === typeCode);

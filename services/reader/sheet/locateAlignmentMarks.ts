@@ -1,6 +1,5 @@
 import { ALIGNMENT_MARKS } from '@/services/forms/geometry';
 import { computeMedian } from '@/services/reader/quantiles';
-import { createRing } from '@/services/reader/sampling';
 import type { Point } from '@/types/forms';
 
 import { averageAt, createSquareGrid, getPixelIndex, PIXELS_PER_MM, toIndexOffsets } from './sheetImage';
@@ -13,11 +12,12 @@ export interface Alignment {
 }
 
 /** Curl moves a mark less than this; the nearest bubble centre is 8 mm away. */
-const SEARCH_GRID = createSquareGrid(4, 1);
+const SEARCH_GRID = createSquareGrid(5, 1);
 const SEARCH_OFFSETS = toIndexOffsets(SEARCH_GRID);
-/** The inside of a 3 mm square, and the paper around it. */
+/** The inside of a 3 mm square. */
 export const SQUARE_CORE_OFFSETS = toIndexOffsets(createSquareGrid(2 / 3, 2 / 3));
-const SURROUND_OFFSETS = toIndexOffsets(createRing(2.7, 8));
+/** The paper around that square, close enough that a filled bubble covers some of it. */
+const SURROUND_OFFSETS = toIndexOffsets(createSquareGrid(2, 2).filter(({ x, y }) => x !== 0 || y !== 0));
 const CENTROID_GRID = createSquareGrid(7 / 3, 1 / PIXELS_PER_MM);
 const CENTROID_OFFSETS = toIndexOffsets(CENTROID_GRID);
 /** Below this fraction of the median contrast, the best match is not the mark. */
@@ -63,10 +63,8 @@ function matchMark(darkness: Float32Array, mark: Point): MarkMatch {
     nominalIndex + SEARCH_OFFSETS[best.searchIndex],
     best.darkness / 2,
   );
-  // A nominal position is the corner of its pixel, half a pixel from that pixel's centre.
-  const halfPixelMm = 0.5 / PIXELS_PER_MM;
   const { x, y } = SEARCH_GRID[best.searchIndex];
-  const offset = { x: x + centroid.x + halfPixelMm, y: y + centroid.y + halfPixelMm };
+  const offset = { x: x + centroid.x, y: y + centroid.y };
   return { offset, darkness: best.darkness, contrast: best.contrast };
 }
 

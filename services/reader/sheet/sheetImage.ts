@@ -7,11 +7,13 @@ export const PIXELS_PER_MM = 3;
 /** Holds an outer alignment mark that curl has moved, and the paper around it. */
 const MARGIN_MM = 9;
 const TOP_MM = Math.min(...ALIGNMENT_MARKS.map(({ y }) => y)) - MARGIN_MM;
+/** Puts whole millimetres, and so every bubble's centre, at the centre of a pixel. */
+const HALF_PIXEL_MM = 0.5 / PIXELS_PER_MM;
 
 /** The machine-read part of the form: everything from the first row of alignment marks down. */
 export const SHEET_REGION_MM: Rectangle = {
-  x: -MARGIN_MM,
-  y: TOP_MM,
+  x: -MARGIN_MM - HALF_PIXEL_MM,
+  y: TOP_MM - HALF_PIXEL_MM,
   width: FORM_WIDTH_MM + 2 * MARGIN_MM,
   height: FORM_HEIGHT_MM + MARGIN_MM - TOP_MM,
 };
@@ -44,4 +46,10 @@ export function averageAt(image: Float32Array, centerIndex: number, indexOffsets
   let sum = 0;
   for (let index = 0; index < offsetCount; index++) sum += image[centerIndex + indexOffsets[index]];
   return sum / offsetCount;
+}
+
+export function measureDistanceMm(firstIndex: number, secondIndex: number): number {
+  const columnCount = (firstIndex % SHEET_WIDTH) - (secondIndex % SHEET_WIDTH);
+  const rowCount = (firstIndex - secondIndex - columnCount) / SHEET_WIDTH;
+  return Math.sqrt(columnCount * columnCount + rowCount * rowCount) / PIXELS_PER_MM;
 }
