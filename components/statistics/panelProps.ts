@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import type { TestStatistics } from '@/types/statistics';
+import type { Test } from '@/types/tests';
+
+/** The props of each tab of the Test statistics screen. */
+export interface PanelProps {
+  test: Test;
+  statistics: TestStatistics;
+  /** What every tab begins with. It scrolls with the content. */
+  header: ReactNode;
+}
