@@ -1,7 +1,51 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { ClassCard } from '@/components/home/ClassCard';
+import { HomeSummary } from '@/components/home/HomeSummary';
+import { SchoolHeading } from '@/components/home/SchoolHeading';
+import { Shortcuts } from '@/components/home/Shortcuts';
+import { ListContent } from '@/components/ui/ListContent';
 import { Screen } from '@/components/ui/Screen';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useLocale } from '@/hooks/useLocale';
+import { useQuery } from '@/hooks/useQuery';
+import { toCalendarDate } from '@/services/calendarDate';
+import { getHomeOverview, type SchoolSummary } from '@/services/home/homeOverview';
+import type { ClassSummary } from '@/services/roster/classes';
+
+type HomeItem = SchoolSummary | ClassSummary;
+
+function isSchool(item: HomeItem): item is SchoolSummary {
+  return 'classes' in item;
+}
+
+function renderItem({ item }: { item: HomeItem }): ReactElement {
+  return isSchool(item) ? <SchoolHeading school={item} /> : <ClassCard summary={item} />;
+}
 
 export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  const { clock } = useAppContext();
+  const { t, compareNames, formatDate } = useLocale();
+  const overview = useQuery(getHomeOverview);
+  const items = useMemo(
+    () =>
+      overview.schools.flatMap((school) => [
+        school,
+        ...[...school.classes].sort((first, second) => compareNames(first.name, second.name)),
+      ]),
+    [overview, compareNames],
+  );
+
+  return (
+    <Screen title={t('common.appName')} subtitle={formatDate(toCalendarDate(new Date(clock.now())))}>
+      <ListContent
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (isSchool(item) ? 'school' : 'class')}
+        renderItem={renderItem}
+        header={<HomeSummary overview={overview} />}
+        ListFooterComponent={Shortcuts}
+      />
+    </Screen>
+  );
 }

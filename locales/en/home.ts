@@ -1,1 +1,54 @@
-export const home = {};
+export const home = {
+  welcomeTitle: 'Grade a class in minutes',
+  welcomeMessage: 'Point the camera at each answer sheet. No account or connection needed.',
+  stepProgress: 'Step {{number}} of {{total}}',
+  guidance: {
+    addSchool: {
+      title: 'Add a school',
+      message: 'Your classes and tests are kept under it.',
+      action: 'Get started',
+    },
+    addClass: {
+      title: 'Add a class',
+      message: 'Name one yourself, or use Import CSV to bring in classes with their students.',
+      action: 'Add class',
+    },
+    addStudents: {
+      title: 'Add students or import CSV',
+      message: 'Each sheet is matched to a student by their 5-digit number.',
+      action: 'Add students',
+    },
+    createTest: {
+      title: 'Create a test',
+      message: 'Choose a form, then enter the answer key.',
+      action: 'Create test',
+    },
+    finishKey: {
+      title: 'Finish the answer key',
+      message: '“{{testName}}” can be scanned once every question has a key.',
+      action: 'Open answer key',
+    },
+    printAndScan: {
+      title: 'Print forms, then scan',
+      message: '“{{testName}}” is ready. Print its answer sheets, and scan them once they are filled in.',
+      action: 'Print forms',
+    },
+  },
+  startScanning: 'Start scanning',
+  classes: 'Classes',
+  students: 'Students',
+  tests: 'Tests',
+  reviewTitle_one: '{{count}} item to review',
+  reviewTitle_other: '{{count}} items to review',
+  reviewInTests: 'In {{count}} tests',
+  chooseReviewTest: 'Choose a test to review',
+  recentTests: 'Recent tests',
+  seeAll: 'See all',
+  editSchool: 'Edit {{name}}',
+  addClass: 'Add class',
+  addClassTo: 'Add class to {{name}}',
+  shortcuts: 'Shortcuts',
+  addSchool: 'Add school',
+  about: 'About',
+  feedback: 'Feedback',
+};

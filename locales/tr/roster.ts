@@ -1,3 +1,51 @@
 import type { roster as english } from '@/locales/en/roster';
 
-export const roster: typeof english = {};
+export const roster: typeof english = {
+  importCsv: 'CSV aktar',
+  school: {
+    addTitle: 'Yeni okul',
+    editTitle: 'Okulu düzenle',
+    nameLabel: 'Okul adı',
+    nameHint: 'Örneğin Atatürk Anadolu Lisesi',
+    delete: 'Okulu sil',
+  },
+  class: {
+    addTitle: 'Yeni sınıf',
+    editTitle: 'Sınıfı düzenle',
+    nameLabel: 'Sınıf adı',
+    nameHint: 'Örneğin 9-B',
+    delete: 'Sınıfı sil',
+    tabs: { students: 'Öğrenciler', tests: 'Sınavlar', ranking: 'Sıralama' },
+    addStudent: 'Öğrenci ekle',
+    searchStudents: 'Ad veya numara ara',
+    noStudentsTitle: 'Henüz öğrenci yok',
+    noStudentsMessage: 'Öğrencileri tek tek ekleyin ya da tüm listeyi bir CSV dosyasından aktarın.',
+    noMatchTitle: 'Öğrenci bulunamadı',
+    noMatchMessage: 'Yazımı kontrol edin ya da numarayla arayın.',
+    showAllStudents: 'Tüm öğrencileri göster',
+    createTest: 'Sınav oluştur',
+    noTestsTitle: 'Henüz sınav yok',
+    noTestsMessage: 'Bir sınav oluşturup cevap anahtarını girin, ardından kâğıtları tarayın.',
+  },
+  student: {
+    title: 'Öğrenci',
+    addTitle: 'Yeni öğrenci',
+    editTitle: 'Öğrenciyi düzenle',
+    numberLabel: 'Öğrenci numarası',
+    numberHint: '5 hane. 123 yazarsanız 00123 olarak kaydedilir.',
+    numberOwner: '{{number}} numarası, {{className}} sınıfındaki {{name}} adlı öğrenciye ait.',
+    nameLabel: 'Adı soyadı',
+    classLabel: 'Sınıf',
+    moveHint: 'Önceki sonuçlar öğrencide kalır, önceki sıralamalar değişmez.',
+    saveAndAddNext: 'Kaydet, yeni ekle',
+    added: '{{number}} {{name}} eklendi',
+    delete: 'Öğrenciyi sil',
+  },
+  deletion: {
+    title: '{{name}} silinsin mi?',
+    message: 'Bu işlem geri alınamaz.',
+    messageWithCounts: 'Bu işlem geri alınamaz. Şunlar da silinir:',
+    affectedTests: 'Şu sınavlar kalır, ancak bazı sonuçları silinir:',
+    done: '{{name}} silindi',
+  },
+};

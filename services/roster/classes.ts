@@ -5,11 +5,24 @@ import type { SchoolClass } from '@/types/roster';
 
 import { getClassNameKey } from './names';
 import { parseName } from './parseName';
+import { requireSchool } from './schools';
+
+export interface ClassSummary extends SchoolClass {
+  studentCount: number;
+  testCount: number;
+}
 
 const SELECT_CLASSES = 'SELECT id, school_id AS schoolId, name FROM classes';
 
-export function getClass(database: Database, classId: string): SchoolClass | null {
+export function getClass(database: Database, classId: string | null): SchoolClass | null {
   return database.getFirst(`${SELECT_CLASSES} WHERE id = ?`, [classId]);
+}
+
+/** For writes: throws ValidationError when the class was deleted. */
+export function requireClass(database: Database, classId: string): SchoolClass {
+  const schoolClass = getClass(database, classId);
+  if (!schoolClass) throw new ValidationError('recordMissing', `classId ${classId} does not exist`);
+  return schoolClass;
 }
 
 /** Returns the classes of all schools, unsorted: the order of names depends on the language. */
@@ -17,13 +30,25 @@ export function listClasses(database: Database): SchoolClass[] {
   return database.getAll(SELECT_CLASSES);
 }
 
+/** Unsorted, like listClasses. */
+export function listSchoolClasses(database: Database, schoolId: string): SchoolClass[] {
+  return database.getAll(`${SELECT_CLASSES} WHERE school_id = ?`, [schoolId]);
+}
+
+/** Unsorted, like listClasses. */
+export function listClassSummaries(database: Database): ClassSummary[] {
+  return database.getAll(
+    `SELECT id, school_id AS schoolId, name,
+       (SELECT count(*) FROM students WHERE class_id = classes.id) AS studentCount,
+       (SELECT count(*) FROM test_classes WHERE class_id = classes.id) AS testCount
+     FROM classes`,
+  );
+}
+
 function parseClassName(database: Database, classId: string, schoolId: string, text: string): string {
   const name = parseName(text);
   const nameKey = getClassNameKey(name);
-  const otherClasses = database.getAll<SchoolClass>(`${SELECT_CLASSES} WHERE school_id = ? AND id <> ?`, [
-    schoolId,
-    classId,
-  ]);
+  const otherClasses = listSchoolClasses(database, schoolId).filter(({ id }) => id !== classId);
   if (otherClasses.some((otherClass) => getClassNameKey(otherClass.name) === nameKey)) {
     throw new ValidationError('classNameUsed', `schoolId ${schoolId} has a class with name ${name}`);
   }
@@ -36,6 +61,7 @@ export function createClass(
   schoolId: string,
   name: string,
 ): string {
+  requireSchool(database, schoolId);
   const id = createId();
   database.run('INSERT INTO classes (id, school_id, name, created_at) VALUES (?, ?, ?, ?)', [
     id,
@@ -44,4 +70,12 @@ export function createClass(
     clock.now(),
   ]);
   return id;
+}
+
+export function renameClass(database: Database, classId: string, name: string): void {
+  const { schoolId } = requireClass(database, classId);
+  database.run('UPDATE classes SET name = ? WHERE id = ?', [
+    parseClassName(database, classId, schoolId, name),
+    classId,
+  ]);
 }

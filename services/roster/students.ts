@@ -4,15 +4,19 @@ import type { Database } from '@/types/database';
 import type { StorageContext } from '@/types/dependencies';
 import type { Student } from '@/types/roster';
 
-import { getClass } from './classes';
+import { requireClass } from './classes';
 import { parseName } from './parseName';
 
 export type StudentInput = Pick<Student, 'classId' | 'number' | 'name'>;
 
 const SELECT_STUDENTS = 'SELECT id, school_id AS schoolId, class_id AS classId, number, name FROM students';
 
-export function getStudent(database: Database, studentId: string): Student | null {
+export function getStudent(database: Database, studentId: string | null): Student | null {
   return database.getFirst(`${SELECT_STUDENTS} WHERE id = ?`, [studentId]);
+}
+
+export function findStudentByNumber(database: Database, schoolId: string, number: string): Student | null {
+  return database.getFirst(`${SELECT_STUDENTS} WHERE school_id = ? AND number = ?`, [schoolId, number]);
 }
 
 export function listClassStudents(database: Database, classId: string): Student[] {
@@ -29,11 +33,10 @@ export function parseStudentNumber(text: string): string {
 }
 
 function parseStudent(database: Database, id: string, input: StudentInput): Student {
-  const schoolId = getClass(database, input.classId)?.schoolId;
-  if (!schoolId) throw new ValidationError('recordMissing', `classId ${input.classId} does not exist`);
+  const { schoolId } = requireClass(database, input.classId);
   const number = parseStudentNumber(input.number);
-  const sql = 'SELECT 1 FROM students WHERE school_id = ? AND number = ? AND id <> ?';
-  if (database.getFirst(sql, [schoolId, number, id])) {
+  const numberOwner = findStudentByNumber(database, schoolId, number);
+  if (numberOwner && numberOwner.id !== id) {
     throw new ValidationError('numberUsed', `schoolId ${schoolId} has a student with number ${number}`);
   }
   return { id, schoolId, classId: input.classId, number, name: parseName(input.name) };
@@ -50,4 +53,20 @@ export function createStudent({ database, createId }: StorageContext, input: Stu
     name,
   ]);
   return id;
+}
+
+/** A different input.classId moves the student, who keeps all results. The class must be in the same school. */
+export function updateStudent(database: Database, studentId: string, input: StudentInput): void {
+  const stored = getStudent(database, studentId);
+  if (!stored) throw new ValidationError('recordMissing', `studentId ${studentId} does not exist`);
+  const { schoolId, classId, number, name } = parseStudent(database, studentId, input);
+  if (schoolId !== stored.schoolId) {
+    throw new Error(`classId ${classId} is in schoolId ${schoolId}, expected ${stored.schoolId}`);
+  }
+  database.run('UPDATE students SET class_id = ?, number = ?, name = ? WHERE id = ?', [
+    classId,
+    number,
+    name,
+    studentId,
+  ]);
 }
