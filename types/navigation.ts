@@ -39,7 +39,7 @@ export type StackParamList = {
   Review: { testId: string };
 
   /** With testId, the screen also offers that test's named sheets. */
-  FormDetail: { templateId: TemplateId; testId?: string };
+  FormDetail: { templateId: TemplateId; testId?: string; formsPerPage?: FormsPerPage };
   FormViewer: { templateId: TemplateId; formsPerPage: FormsPerPage };
 
   Donate: undefined;
