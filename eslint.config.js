@@ -36,7 +36,7 @@ function restrictLayer(layer, packagePatterns) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'artifacts/', 'android/', 'ios/', 'functions/lib/'] },
+  { ignores: ['**/dist/', '**/.expo/', '**/artifacts/', 'android/', 'ios/', 'functions/lib/'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
