@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useFeedbackDelivery } from '@/hooks/useFeedbackDelivery';
+import { FeedbackSenderProvider, useFeedbackDelivery } from '@/hooks/useFeedbackDelivery';
 import { usePictureCleanup } from '@/hooks/usePictureCleanup';
 import { useQuery } from '@/hooks/useQuery';
 import { useSupporterRestore } from '@/hooks/useSupporterRestore';
@@ -23,12 +23,12 @@ const NAVIGATION = (
 export function AppContent(): ReactElement {
   const { deviceLanguageCodes } = useAppContext();
   const settings = useQuery(getSettings);
+  const sendFeedback = useFeedbackDelivery();
   usePictureCleanup();
-  useFeedbackDelivery();
   useSupporterRestore();
   return (
     <Appearance settings={settings} deviceLanguageCodes={deviceLanguageCodes}>
-      {NAVIGATION}
+      <FeedbackSenderProvider value={sendFeedback}>{NAVIGATION}</FeedbackSenderProvider>
     </Appearance>
   );
 }

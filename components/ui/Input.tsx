@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 140, paddingVertical: SPACING.medium, textAlignVertical: 'top' },
+  multiline: { minHeight: 140, maxHeight: 200, paddingVertical: SPACING.medium, textAlignVertical: 'top' },
 });

@@ -1,4 +1,5 @@
 export const validation = {
+  feedbackLengthInvalid: 'Write between 10 and 2000 characters',
   nameInvalid: 'Enter a name of 1 to 80 characters',
   classNameUsed: 'This school already has a class with this name',
   numberInvalid: 'Enter a number from 00001 to 99999',

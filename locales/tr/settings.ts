@@ -1,3 +1,35 @@
 import type { settings as english } from '@/locales/en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  supporter: 'Destekçimizsiniz',
+  supporterDetail: 'İki ek özellik de açık. Teşekkürler!',
+  donateDetail: 'Fourmark’a destek olun, iki ek özelliği açın',
+  penalty: 'Yeni sınavlarda yanlış cezası',
+  penaltyHint: 'Mevcut sınavların ayarı değişmez.',
+  general: 'Genel',
+  backup: 'Yedekleme ve geri yükleme',
+  noBackup: 'Henüz yedek alınmadı',
+  lastBackup: 'Son yedek: {{date}}',
+  language: 'Dil',
+  languages: { system: 'Telefonla aynı', en: 'English', tr: 'Türkçe' },
+  theme: 'Tema',
+  themes: { system: 'Telefonla aynı', light: 'Açık', dark: 'Koyu' },
+  help: 'Yardım',
+  feedbackDetail: 'Sorun bildirin ya da öneride bulunun',
+  aboutDetail: 'Sürüm ve gizlilik',
+  about: {
+    title: 'Hakkında',
+    version: 'Sürüm {{version}}',
+    contact: 'Bize ulaşın',
+    community: 'Topluluk grubu',
+    communityDetail: 'Geliştiriciyle ve diğer öğretmenlerle konuşun',
+    privacy: 'Telefonunuzda kalanlar',
+    localData: 'Öğrenciler, sınavlar ve sonuçlar',
+    localDataDetail:
+      'Hesap yoktur; Fourmark bunları hiçbir yere yüklemez. Telefonunuzun kendi yedeğinde yer alabilirler.',
+    camera: 'Kameranın gördüğü her şey',
+    cameraDetail: 'Formlar telefonda okunur; bağlantı gerekmez.',
+    network: 'Yalnızca geri bildirim gönderilir',
+    networkDetail: 'Mesajınız, konusu ve zamanı iletilir; adınız ya da cihaz bilginiz iletilmez.',
+  },
+};

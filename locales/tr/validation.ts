@@ -1,6 +1,7 @@
 import type { validation as english } from '@/locales/en/validation';
 
 export const validation: typeof english = {
+  feedbackLengthInvalid: '10 ile 2000 karakter arasında yazın',
   nameInvalid: '1–80 karakterlik bir ad girin',
   classNameUsed: 'Bu okulda aynı adlı bir sınıf var',
   numberInvalid: '00001 ile 99999 arasında bir numara girin',

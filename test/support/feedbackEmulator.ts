@@ -1,6 +1,8 @@
 // For tests that run inside `firebase emulators:exec`. The addresses are those of firebase.json.
+import { DEV_CONFIG } from '@/dev/devConfig';
+
 export const EMULATOR_PROJECT_ID = 'demo-fourmark';
-export const FEEDBACK_EMULATOR_URL = `http://127.0.0.1:5001/${EMULATOR_PROJECT_ID}/europe-west1/submitFeedback`;
+export const FEEDBACK_EMULATOR_URL = DEV_CONFIG.feedbackUrl;
 
 const FEEDBACK_COLLECTION_URL = `http://127.0.0.1:8080/v1/projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents/feedback`;
 const WARM_UP_PAYLOAD = {
