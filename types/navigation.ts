@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FormsPerPage, TemplateId } from './forms';
-import type { Group, TestDetails } from './tests';
+import type { AnswerKeys, Group, TestDetails } from './tests';
 
 export type TabParamList = {
   Home: undefined;
@@ -21,13 +21,16 @@ export type StackParamList = {
   StudentDetail: { studentId: string };
   ImportCsv: { schoolId?: string; classId?: string };
 
-  /** testId edits a test, sourceTestId duplicates one, and classId preselects a class for a new one. */
-  TestEdit: { testId?: string; sourceTestId?: string; classId?: string };
-  /** details holds the unsaved changes from TestEdit. group and questionNumber select a row. */
+  /**
+   * testId edits a test, sourceTestId duplicates one, and classId preselects a class for a new one.
+   * keys holds the unsaved changes from AnswerKey.
+   */
+  TestEdit: { testId?: string; sourceTestId?: string; classId?: string; keys?: AnswerKeys };
+  /** details and keys hold the unsaved test from TestEdit. group and questionNumber select a row. */
   AnswerKey: {
     testId?: string;
-    sourceTestId?: string;
     details?: TestDetails;
+    keys?: AnswerKeys;
     group?: Group;
     questionNumber?: number;
   };
