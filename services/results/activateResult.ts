@@ -3,11 +3,50 @@ import type { Database } from '@/types/database';
 import type { ScanResult } from '@/types/results';
 import type { Test } from '@/types/tests';
 
+import { haveSameMarks } from './duplicateResults';
 import { listStudentResults } from './resultQueries';
 
-function haveSameMarks(test: Test, first: ScanResult, second: ScanResult): boolean {
-  const usedAnswers = first.answers.slice(0, test.usedQuestionCount);
-  return first.group === second.group && second.answers.startsWith(usedAnswers);
+/**
+ * The student must have no other active result. The row moves after the student's other rows, so that it is the one
+ * that undoResult restores when a later scan is undone.
+ */
+export function markResultActive(
+  database: Database,
+  testId: string,
+  studentId: string,
+  resultId: string,
+): void {
+  database.run(
+    `UPDATE results SET status = 'active', rowid = iif(
+       rowid < (SELECT max(rowid) FROM results WHERE test_id = ?1 AND student_id = ?2),
+       (SELECT max(rowid) + 1 FROM results),
+       rowid
+     ) WHERE id = ?3`,
+    [testId, studentId, resultId],
+  );
+  addLateParticipant(database, testId, studentId);
+}
+
+/** Disputes each distinct sheet once, however often it was scanned. replacedResults is oldest first. */
+function demoteResults(
+  database: Database,
+  test: Test,
+  activeResult: ScanResult,
+  replacedResults: ScanResult[],
+): void {
+  const originals = replacedResults.filter(({ status }) => status !== 'superseded').reverse();
+  const duplicates = replacedResults.filter(({ status }) => status === 'superseded').reverse();
+  const distinctResults = [activeResult];
+  for (const result of [...originals, ...duplicates]) {
+    const hasOwnCorrections = result.isEdited && result.status !== 'superseded';
+    const isDuplicate =
+      !hasOwnCorrections && distinctResults.some((other) => haveSameMarks(test, result, other));
+    if (!isDuplicate) distinctResults.push(result);
+    database.run('UPDATE results SET status = ? WHERE id = ?', [
+      isDuplicate ? 'superseded' : 'disputed',
+      result.id,
+    ]);
+  }
 }
 
 /**
@@ -26,12 +65,21 @@ export function activateResult(
     removeLateParticipant(database, test.id, studentId);
     return;
   }
+  const replacedResults = results.filter(({ id }) => id !== activeResult.id);
+  demoteResults(database, test, activeResult, replacedResults);
+  markResultActive(database, test.id, studentId, activeResult.id);
+}
 
-  const sql = 'UPDATE results SET status = ? WHERE id = ?';
-  for (const result of results.filter(({ id }) => id !== activeResult.id)) {
-    const isDuplicate = !result.isEdited && haveSameMarks(test, result, activeResult);
-    database.run(sql, [isDuplicate ? 'superseded' : 'disputed', result.id]);
-  }
-  database.run(sql, ['active', activeResult.id]);
-  addLateParticipant(database, test.id, studentId);
+/** Returns the result that counts among one student's remainingResults: the active one, or the newest disputed one. */
+export function findSuccessor(remainingResults: ScanResult[]): ScanResult | undefined {
+  return (
+    remainingResults.find(({ status }) => status === 'active') ??
+    remainingResults.filter(({ status }) => status === 'disputed').pop()
+  );
+}
+
+/** Call it after a result of the student was deleted or given to another student. */
+export function activateSuccessor(database: Database, test: Test, studentId: string): void {
+  const successor = findSuccessor(listStudentResults(database, test.id, studentId));
+  activateResult(database, test, studentId, successor?.id);
 }

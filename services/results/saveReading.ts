@@ -8,8 +8,8 @@ import type { ScanResult } from '@/types/results';
 import type { Test } from '@/types/tests';
 
 import { activateResult } from './activateResult';
-import { regradeResults } from './regradeResults';
-import { selectResults } from './resultQueries';
+import { requireResult } from './requireResult';
+import { writeResults } from './writeResults';
 
 function assertScorable(test: Test, reading: SheetReading): void {
   if (test.state !== 'ready') {
@@ -20,6 +20,11 @@ function assertScorable(test: Test, reading: SheetReading): void {
     throw new ValidationError(
       'formTypeDiffers',
       `templateId is ${reading.templateId}, expected ${expectedTemplateId}`,
+    );
+  }
+  if (reading.answers.length !== test.questionCount) {
+    throw new RangeError(
+      `answers.length is ${reading.answers.length}, expected questionCount ${test.questionCount}`,
     );
   }
 }
@@ -37,25 +42,23 @@ export function saveReading(
 
     const resultId = createId();
     const studentId = findStudentIdByNumber(database, testId, reading.studentNumber);
-    database.run(
-      `INSERT INTO results (id, test_id, student_id, status, raw_number, marked_group, is_group_confirmed,
-         answers, uncertain_questions, scanned_at, is_edited)
-       VALUES (?, ?, ?, ?, ?, ?, 0, ?, ?, ?, 0)`,
-      [
-        resultId,
-        testId,
+    writeResults(database, test, [
+      {
+        id: resultId,
         studentId,
         // A student has one active result, so activateResult must first demote the earlier one.
-        studentId ? 'superseded' : 'active',
-        reading.studentNumber,
-        reading.group,
-        reading.answers,
-        JSON.stringify(reading.uncertainQuestions),
-        clock.now(),
-      ],
-    );
-    regradeResults(database, test, selectResults(database, 'id = ?', [resultId]));
+        status: studentId ? 'superseded' : 'active',
+        rawNumber: reading.studentNumber,
+        markedGroup: reading.group,
+        group: null,
+        isGroupConfirmed: false,
+        answers: reading.answers,
+        uncertainQuestions: reading.uncertainQuestions,
+        scannedAt: clock.now(),
+        isEdited: false,
+      },
+    ]);
     if (studentId) activateResult(database, test, studentId, resultId);
-    return selectResults(database, 'id = ?', [resultId])[0];
+    return requireResult(database, resultId);
   });
 }
