@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TestExportSheet } from '@/components/export/TestExportSheet';
 import { ClassFilter } from '@/components/statistics/ClassFilter';
+import { FrequencyPanel } from '@/components/statistics/FrequencyPanel';
 import { RankingPanel } from '@/components/statistics/RankingPanel';
+import { SummaryPanel } from '@/components/statistics/SummaryPanel';
 import { TestGuide } from '@/components/statistics/TestGuide';
 import { TestActionsSheet } from '@/components/tests/TestActionsSheet';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { UnderlinedTabs } from '@/components/ui/UnderlinedTabs';
 import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
@@ -18,12 +22,22 @@ import { getTemplateId } from '@/services/forms/templates';
 import { getTestSummary } from '@/services/tests/testSummaries';
 import type { ScreenProps } from '@/types/navigation';
 
+const TABS = ['ranking', 'frequency', 'summary'] as const;
+const PANELS = { ranking: RankingPanel, frequency: FrequencyPanel, summary: SummaryPanel };
+
+type Tab = (typeof TABS)[number];
+
+function joinNames(classes: { name: string }[]): string {
+  return classes.map(({ name }) => name).join(', ');
+}
+
 export function TestStatisticsScreen({
   navigation,
   route,
 }: ScreenProps<'TestStatistics'>): ReactElement | null {
   const { testId } = route.params;
   const { t, formatDate } = useLocale();
+  const [selectedTab, setSelectedTab] = useState<Tab>('ranking');
   const [selectedClassId, setSelectedClassId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'actions' | 'export' | null>(null);
   const state = useTestStatistics(testId, selectedClassId);
@@ -40,6 +54,7 @@ export function TestStatisticsScreen({
   const openReview = (): void => navigation.navigate('Review', { testId });
   const closeSheet = (): void => setOpenSheet(null);
 
+  const Panel = PANELS[selectedTab];
   const panelHeader = (
     <>
       {classes.length > 1 && (
@@ -59,7 +74,7 @@ export function TestStatisticsScreen({
   return (
     <Screen
       title={test.name}
-      subtitle={`${formatDate(test.date)} · ${classes.map(({ name }) => name).join(', ')}`}
+      subtitle={`${formatDate(test.date)} · ${joinNames(classes)}`}
       actions={
         <>
           {hasResults && (
@@ -72,9 +87,27 @@ export function TestStatisticsScreen({
           />
         </>
       }
+      toolbar={
+        hasResults && (
+          <UnderlinedTabs<Tab>
+            tabs={TABS.map((value) => ({ value, label: t(`statistics.tabs.${value}`) }))}
+            selectedValue={selectedTab}
+            onSelect={setSelectedTab}
+          />
+        )
+      }
       footer={
         test.state === 'ready' && (
           <Row isStretched>
+            {hasResults && (
+              <Button
+                label={t('statistics.export')}
+                icon="share-outline"
+                variant="secondary"
+                style={styles.footerButton}
+                onPress={() => setOpenSheet('export')}
+              />
+            )}
             <Button
               label={t('statistics.scan')}
               icon="scan"
@@ -86,11 +119,20 @@ export function TestStatisticsScreen({
       }
     >
       {hasResults ? (
-        <RankingPanel test={test} statistics={statistics} header={panelHeader} />
+        <Panel test={test} statistics={statistics} header={panelHeader} />
       ) : (
         <TestGuide test={test} onOpenForm={openForm} />
       )}
       {openSheet === 'actions' && <TestActionsSheet testId={testId} onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <TestExportSheet
+          testId={testId}
+          classId={classId}
+          classNames={joinNames(classes.filter(({ id }) => classId === null || id === classId))}
+          reviewItemCount={reviewItemCount}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

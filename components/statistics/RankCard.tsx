@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
 import { Row } from '@/components/ui/Row';
@@ -14,6 +15,7 @@ interface RankCardProps {
   rank: number | null;
   name: string;
   metadata: string;
+  isProvisional?: boolean;
   trailing?: ReactNode;
   /** A full-width line under the name. */
   children?: ReactNode;
@@ -21,7 +23,15 @@ interface RankCardProps {
 }
 
 /** One row of a test's or a class's ranking. */
-export function RankCard({ rank, name, metadata, trailing, children, onPress }: RankCardProps): ReactElement {
+export function RankCard({
+  rank,
+  name,
+  metadata,
+  isProvisional,
+  trailing,
+  children,
+  onPress,
+}: RankCardProps): ReactElement {
   const { t } = useLocale();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -40,7 +50,10 @@ export function RankCard({ rank, name, metadata, trailing, children, onPress }: 
             {metadata}
           </Text>
         </View>
-        <View>{trailing}</View>
+        <View style={styles.trailing}>
+          <View>{trailing}</View>
+          {isProvisional && <Badge label={t('common.provisional')} tone="warning" />}
+        </View>
       </Row>
       {children}
     </Card>
@@ -50,5 +63,6 @@ export function RankCard({ rank, name, metadata, trailing, children, onPress }: 
 const styles = StyleSheet.create({
   card: { gap: SPACING.small, padding: SPACING.medium },
   identity: { gap: 10 },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: 4 },
   texts: { flex: 1 },
 });

@@ -38,11 +38,11 @@ function RankedRow({ test, entry: { rank, student, result } }: RowProps<RankedEn
       rank={rank}
       name={student.name}
       metadata={describeStudent(test, student) + groupLabel}
+      isProvisional={result.isProvisional}
       trailing={<ScorePill scoreHundredths={result.score.scoreHundredths} />}
       onPress={() => navigation.navigate('ResultDetail', { resultId: result.id })}
     >
       <ScoreFigures test={test} score={result.score} />
-      {result.isProvisional && <Badge label={t('common.provisional')} tone="warning" icon="flag" />}
     </RankCard>
   );
 }

@@ -2,23 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { computePointsThousandths, isWeighted } from '@/services/statistics/computePoints';
 import type { Score } from '@/types/results';
 import type { Test } from '@/types/tests';
 
-function Figure({ label, value, color }: { label: string; value: string; color?: ColorName }): ReactElement {
-  return (
-    <Text variant="metadata" color="textSecondary">
-      {label}{' '}
-      <Text variant="metadataStrong" color={color}>
-        {value}
-      </Text>
-    </Text>
-  );
-}
+import { Figure } from './Figure';
 
 export function ScoreFigures({ test, score }: { test: Test; score: Score }): ReactElement {
   const { t, formatNet } = useLocale();
