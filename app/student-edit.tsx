@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { StudentForm } from '@/components/roster/StudentForm';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
+import { useQuery } from '@/hooks/useQuery';
+import { getClass } from '@/services/roster/classes';
+import { getStudent } from '@/services/roster/students';
+import type { ScreenProps } from '@/types/navigation';
 
-export function StudentEditScreen(): ReactElement {
-  return <Screen title="StudentEdit">{null}</Screen>;
+export function StudentEditScreen({ route }: ScreenProps<'StudentEdit'>): ReactElement | null {
+  const { classId, studentId = null } = route.params;
+  const schoolClass = useQuery(getClass, classId);
+  const student = useQuery(getStudent, studentId);
+  const isDeleted = schoolClass === null || (studentId !== null && student === null);
+  useGoBackWhen(isDeleted);
+  return isDeleted ? null : <StudentForm schoolClass={schoolClass} student={student} />;
 }

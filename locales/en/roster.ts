@@ -34,6 +34,7 @@ export const roster = {
     numberOwner: '{{number}} belongs to {{name}} in {{className}}.',
     nameLabel: 'Full name',
     classLabel: 'Class',
+    move: 'Move to another class',
     moveHint: 'Earlier results stay with the student, and earlier rankings do not change.',
     saveAndAddNext: 'Save and add next',
     added: 'Added {{number}} {{name}}',

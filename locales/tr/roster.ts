@@ -36,6 +36,7 @@ export const roster: typeof english = {
     numberOwner: '{{number}} numarası, {{className}} sınıfındaki {{name}} adlı öğrenciye ait.',
     nameLabel: 'Adı soyadı',
     classLabel: 'Sınıf',
+    move: 'Başka sınıfa taşı',
     moveHint: 'Önceki sonuçlar öğrencide kalır, önceki sıralamalar değişmez.',
     saveAndAddNext: 'Kaydet, yeni ekle',
     added: '{{number}} {{name}} eklendi',

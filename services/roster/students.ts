@@ -1,13 +1,14 @@
 import { STUDENT_NUMBER_LENGTH } from '@/constants/limits';
-import { ValidationError } from '@/services/validation';
+import { type ValidationCode, ValidationError } from '@/services/validation';
 import type { Database } from '@/types/database';
 import type { StorageContext } from '@/types/dependencies';
 import type { Student } from '@/types/roster';
 
 import { requireClass } from './classes';
-import { parseName } from './parseName';
+import { isValidName, normalizeName } from './names';
 
 export type StudentInput = Pick<Student, 'classId' | 'number' | 'name'>;
+export type StudentErrors = Partial<Record<'number' | 'name', ValidationCode>>;
 
 const SELECT_STUDENTS = 'SELECT id, school_id AS schoolId, class_id AS classId, number, name FROM students';
 
@@ -23,23 +24,43 @@ export function listClassStudents(database: Database, classId: string): Student[
   return database.getAll(`${SELECT_STUDENTS} WHERE class_id = ? ORDER BY number`, [classId]);
 }
 
+/** Returns null unless text is a number from 1 to 99999. */
+function padStudentNumber(text: string): string | null {
+  const number = text.trim().padStart(STUDENT_NUMBER_LENGTH, '0');
+  return number.length === STUDENT_NUMBER_LENGTH && /^\d+$/.test(number) && Number(number) > 0
+    ? number
+    : null;
+}
+
 /** Returns the number to store for typed text ("123" gives "00123"), or throws ValidationError. */
 export function parseStudentNumber(text: string): string {
-  const number = text.trim().padStart(STUDENT_NUMBER_LENGTH, '0');
-  if (number.length > STUDENT_NUMBER_LENGTH || !/^\d+$/.test(number) || Number(number) === 0) {
-    throw new ValidationError('numberInvalid', `number is "${text}", expected 00001 to 99999`);
-  }
+  const number = padStudentNumber(text);
+  if (!number) throw new ValidationError('numberInvalid', `number is "${text}", expected 00001 to 99999`);
   return number;
 }
 
-function parseStudent(database: Database, id: string, input: StudentInput): Student {
+/** studentId is the student being edited, whose own number is not in use by another. */
+export function validateStudent(database: Database, input: StudentInput, studentId?: string): StudentErrors {
   const { schoolId } = requireClass(database, input.classId);
-  const number = parseStudentNumber(input.number);
-  const numberOwner = findStudentByNumber(database, schoolId, number);
-  if (numberOwner && numberOwner.id !== id) {
-    throw new ValidationError('numberUsed', `schoolId ${schoolId} has a student with number ${number}`);
-  }
-  return { id, schoolId, classId: input.classId, number, name: parseName(input.name) };
+  const number = padStudentNumber(input.number);
+  const numberOwner = number && findStudentByNumber(database, schoolId, number);
+  const errors: StudentErrors = {};
+  if (!number) errors.number = 'numberInvalid';
+  if (numberOwner && numberOwner.id !== studentId) errors.number = 'numberUsed';
+  if (!isValidName(normalizeName(input.name))) errors.name = 'nameInvalid';
+  return errors;
+}
+
+function parseStudent(database: Database, id: string, input: StudentInput): Student {
+  const [error] = Object.entries(validateStudent(database, input, id));
+  if (error) throw new ValidationError(error[1], `input.${error[0]} is invalid`);
+  return {
+    id,
+    schoolId: requireClass(database, input.classId).schoolId,
+    classId: input.classId,
+    number: parseStudentNumber(input.number),
+    name: normalizeName(input.name),
+  };
 }
 
 /** Returns the new student's id. */
