@@ -2,7 +2,7 @@ export const LIGHT_COLORS = {
   background: '#F7F7F8',
   surface: '#FFFFFF',
   /** Tracks, neutral discs and disabled controls. */
-  surfaceMuted: '#F4F5F7',
+  surfaceMuted: '#EEF0F3',
   border: '#E8EBF0',
   /** The boundary of an unselected option. */
   outline: '#8090AF',
