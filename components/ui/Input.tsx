@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FONTS, RADIUS, SPACING } from '@/constants/theme';
+import { FocusedFieldContext } from '@/hooks/useFocusedFieldScroll';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface InputProps extends TextInputProps {
@@ -23,9 +24,12 @@ export function Input({
 }: InputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const boxRef = useRef<View>(null);
   const validBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <View
+      ref={boxRef}
       style={[
         styles.box,
         { backgroundColor: colors.surface, borderColor: isInvalid ? colors.danger : validBorderColor },
@@ -39,10 +43,12 @@ export function Input({
         cursorColor={colors.primary}
         onFocus={(event) => {
           setIsFocused(true);
+          setFocusedField(boxRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedField(null);
           onBlur?.(event);
         }}
         style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
