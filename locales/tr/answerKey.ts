@@ -1,3 +1,43 @@
 import type { answerKey as english } from '@/locales/en/answerKey';
 
-export const answerKey: typeof english = {};
+export const answerKey: typeof english = {
+  title: 'Cevap anahtarı',
+  hint: 'Doğru seçeneklere dokunun. Birden çok seçeneği kabul etmek ya da soruyu iptal etmek için ••• simgesini kullanın.',
+  rescoreNotice: 'Kaydettiğinizde tüm sonuçlar yeniden puanlanır.',
+  progress: '{{entered}} / {{total}} girildi',
+  groupProgress: '{{entered}} / {{total}}',
+  groupComplete: 'Tamam',
+  missing: '{{number}}. sorunun cevabı eksik',
+  missingInGroup: '{{group}} grubunda {{number}}. sorunun cevabı eksik',
+  questionOptions: '{{number}}. soru için diğer işlemler',
+  accepted: 'Kabul edilen seçenekler',
+  acceptedHint: 'Herhangi biri doğru sayılır. İkisini birden işaretlemek yine yanlıştır.',
+  acceptOption: '{{letter}} kabul edilsin',
+  cancel: 'Soruyu iptal et',
+  cancelDetail: 'Boş bırakanlar dahil herkes için doğru sayılır.',
+  cancelled: 'İptal · herkese doğru',
+  cancelGroupTitle: 'Yalnızca {{group}} grubunda iptal edildi',
+  cancelGroupMessage:
+    'Diğer grupların anahtarı ayrıdır. Soruyu onlarda da iptal edin; numarası farklı olabilir.',
+  scan: {
+    open: 'Anahtarı kâğıttan tara',
+    title: 'Anahtarı tara',
+    confirmTitle: 'Anahtarı kontrol edin',
+    targetGroup: 'Anahtarın grubu',
+    noGroup: 'Kâğıtta grup okunamadı. Bu anahtarın hangi gruba ait olduğunu seçin.',
+    unusedGroup: 'Kâğıtta {{markedGroup}} grubu işaretli, ancak bu sınavda o grup yok.',
+    otherGroupOpen: 'Kâğıtta {{markedGroup}} grubu işaretli, ancak {{openGroup}} grubu açıktı.',
+    otherGroupChosen: 'Kâğıtta {{markedGroup}} grubu işaretli, ancak {{group}} grubunu seçtiniz.',
+    skippedTitle: 'Bu soruları sizin girmeniz gerekiyor',
+    skipped: {
+      blank: 'Boş: {{numbers}}',
+      multiple: 'Birden çok işaret: {{numbers}}',
+      uncertain: 'Belirsiz: {{numbers}}',
+    },
+    replacedCount_one: 'Mevcut anahtardaki {{count}} cevap değişecek.',
+    replacedCount_other: 'Mevcut anahtardaki {{count}} cevap değişecek.',
+    confirm: 'Bu anahtarı kullan',
+    confirmForGroup: '{{group}} grubu için kullan',
+    again: 'Yeniden tara',
+  },
+};

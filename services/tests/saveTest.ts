@@ -18,13 +18,25 @@ function parseTest(id: string, definition: TestDefinition): Test {
   const fitted = {
     ...definition,
     name: normalizeName(definition.name),
-    groups: [...definition.groups].sort(),
+    classIds: [...new Set(definition.classIds)],
+    groups: [...new Set(definition.groups)].sort(),
     keys: fitKeys(definition.keys, definition),
   };
   return { ...fitted, id, state: findMissingKeys(fitted).length === 0 ? 'ready' : 'draft' };
 }
 
+function assertClassesInSchool(database: Database, { classIds, schoolId }: Test): void {
+  const classRows = database.getAll(
+    'SELECT 1 FROM classes WHERE school_id = ? AND id IN (SELECT value FROM json_each(?))',
+    [schoolId, JSON.stringify(classIds)],
+  );
+  if (classRows.length !== classIds.length) {
+    throw new ValidationError('recordMissing', `classIds [${classIds}] are not all in schoolId ${schoolId}`);
+  }
+}
+
 function writeTest({ database, clock }: StorageContext, test: Test): void {
+  assertClassesInSchool(database, test);
   database.run(
     `INSERT INTO tests (id, school_id, name, date, question_count, option_count, used_question_count,
        point_per_question, penalty_rule, state, created_at)

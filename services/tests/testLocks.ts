@@ -11,6 +11,8 @@ export interface TestLocks {
   classIds: string[];
 }
 
+export const NO_LOCKS: TestLocks = { hasResults: false, groups: [], classIds: [] };
+
 export function getTestLocks(database: Database, testId: string): TestLocks {
   const groupRows = database.getAll<{ group: Group }>(
     'SELECT DISTINCT group_letter AS "group" FROM results WHERE test_id = ? AND group_letter IS NOT NULL',
@@ -39,6 +41,9 @@ export function assertEditAllowed(locks: TestLocks, stored: Test, edited: Test):
       'groupLocked',
       `groups is [${edited.groups}], expected to include [${locks.groups}]`,
     );
+  }
+  if (edited.schoolId !== stored.schoolId) {
+    throw new ValidationError('classLocked', `schoolId is ${edited.schoolId}, expected ${stored.schoolId}`);
   }
   if (locks.classIds.some((classId) => !edited.classIds.includes(classId))) {
     throw new ValidationError('classLocked', `classIds must include [${locks.classIds}]`);

@@ -2,6 +2,8 @@ import { isValidName, normalizeName } from '@/services/roster/names';
 import type { ValidationCode } from '@/services/validation';
 import type { Group, TestDefinition, TestDetails } from '@/types/tests';
 
+import { fitKeys } from './fitKeys';
+
 const MAX_POINT_PER_QUESTION = 1000;
 
 export type TestDetailErrors = Partial<Record<keyof TestDetails, ValidationCode>>;
@@ -38,4 +40,9 @@ export function findMissingKeys({ groups, keys, usedQuestionCount }: TestDefinit
       .filter((questionNumber) => !keys[group]?.[questionNumber - 1])
       .map((questionNumber) => ({ group, questionNumber })),
   );
+}
+
+/** Unlike findMissingKeys, it also accepts keys that were entered for another form type. */
+export function hasCompleteKeys(definition: TestDefinition): boolean {
+  return findMissingKeys({ ...definition, keys: fitKeys(definition.keys, definition) }).length === 0;
 }
