@@ -2,5 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+config.transformer.babelTransformerPath = require.resolve('../metro.transformer');
 
 module.exports = config;

@@ -1,3 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+
+import { writeFile } from '@/adapters/files/writeFile';
 import type { Printer } from '@/types/printing';
 
-export const printer: Printer = { printPdf: () => Promise.reject(new Error('printPdf is not available')) };
+const DIRECTORY_NAME = 'print-job';
+/** iOS rejects with this code when the user closes the dialog. Android resolves as soon as the dialog opens. */
+const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+
+function isCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === CANCELLATION_CODE;
+}
+
+export const printer: Printer = {
+  async printPdf(pdfBytes, fileName) {
+    // A job's file is removed at the next job, because Android reads it after printAsync resolves.
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+    const file = new File(directory, fileName);
+    await writeFile(file, (append) => append(pdfBytes));
+    try {
+      await printAsync({ uri: file.uri });
+    } catch (error) {
+      if (!isCancellation(error)) throw error;
+    }
+  },
+};
