@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 
 import { removeDiscardedPictures } from '@/services/media/removeDiscardedPictures';
+import { removeOrphanedPictures } from '@/services/media/removeOrphanedPictures';
 
 import { useAppContext } from './useAppContext';
 
-/** Removes the files of deleted pictures after each commit. */
+/** Removes pictures without a result at launch, and the files of deleted pictures after each commit. */
 export function usePictureCleanup(): void {
   const context = useAppContext();
-  useEffect(
-    () =>
-      context.database.subscribe(() => {
-        // On failure the keys stay in discarded_pictures, and the next commit tries again.
-        removeDiscardedPictures(context).catch(() => undefined);
-      }),
-    [context],
-  );
+  useEffect(() => {
+    // A failure only leaves files behind, and the next launch or commit tries again.
+    removeOrphanedPictures(context).catch(() => undefined);
+    return context.database.subscribe(() => {
+      removeDiscardedPictures(context).catch(() => undefined);
+    });
+  }, [context]);
 }

@@ -1,10 +1,21 @@
 import type { Database, SqlConnection, SqlValue } from '@/types/database';
 
+import { DamagedDatabaseError, translateSqliteError } from './errors';
+import { mapConnectionErrors } from './mapConnectionErrors';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { commitOrRollBack } from './transaction';
 
-export function openDatabase(connection: SqlConnection): Database {
+/** onDamage is called whenever a statement meets a damaged file, whether or not its caller catches the error. */
+export function openDatabase(
+  driverConnection: SqlConnection,
+  onDamage?: (error: DamagedDatabaseError) => void,
+): Database {
+  const connection = mapConnectionErrors(driverConnection, (driverError) => {
+    const error = translateSqliteError(driverError);
+    if (error instanceof DamagedDatabaseError) onDamage?.(error);
+    return error;
+  });
   migrateDatabase(connection, MIGRATIONS);
 
   const listeners = new Set<() => void>();

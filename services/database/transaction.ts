@@ -1,7 +1,5 @@
 import type { SqlConnection } from '@/types/database';
 
-import { translateSqliteError } from './errors';
-
 function rollBack(connection: SqlConnection): void {
   try {
     connection.execute('ROLLBACK');
@@ -18,6 +16,6 @@ export function commitOrRollBack<Value>(connection: SqlConnection, callback: () 
     return value;
   } catch (error) {
     rollBack(connection);
-    throw translateSqliteError(error);
+    throw error;
   }
 }
