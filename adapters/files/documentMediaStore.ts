@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { assertMediaKey } from '@/services/media/assertMediaKey';
+import { assertMediaKey, isMediaKey } from '@/services/media/assertMediaKey';
 import type { MediaStore } from '@/types/mediaStore';
 
+import { translateWriteError } from './translateWriteError';
 import { writeFile } from './writeFile';
 
 const ROOT_DIRECTORY_NAME = 'media';
@@ -19,8 +20,14 @@ export const documentMediaStore: MediaStore = {
     const file = getFile(key);
     const temporaryFile = new File(Paths.cache, `${randomUUID()}.part`);
     await writeFile(temporaryFile, (append) => append(bytes));
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    await temporaryFile.move(file, { overwrite: true });
+    try {
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      await temporaryFile.move(file, { overwrite: true });
+    } catch (error) {
+      const writeError = translateWriteError(error);
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw writeError;
+    }
   },
   async get(key) {
     const file = getFile(key);
@@ -34,10 +41,13 @@ export const documentMediaStore: MediaStore = {
   async listKeys(prefix) {
     const rootDirectory = new Directory(Paths.document, ROOT_DIRECTORY_NAME);
     if (!rootDirectory.exists) return [];
+    // info() returns plain names, whereas list() would create a native object for each of many thousand pictures.
     return rootDirectory
       .list()
       .filter((entry) => entry instanceof Directory)
-      .flatMap((directory) => directory.list().map((file) => `${directory.name}/${file.name}`))
-      .filter((key) => key.startsWith(prefix));
+      .flatMap((directory) =>
+        (directory.info().files ?? []).map((fileName) => `${directory.name}/${fileName}`),
+      )
+      .filter((key) => key.startsWith(prefix) && isMediaKey(key));
   },
 };
