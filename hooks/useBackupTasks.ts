@@ -16,13 +16,7 @@ export type TaskName = 'writing' | 'verifying' | 'restoring';
 
 /** Each outcome is a key of the `backup.outcomes` translations. */
 export type BackupOutcome =
-  | RefusalReason
-  | 'shared'
-  | 'restored'
-  | 'cancelled'
-  | 'storageFull'
-  | 'tooManyPictures'
-  | 'tooManyRecords';
+  RefusalReason | 'shared' | 'restored' | 'cancelled' | 'storageFull' | 'tooManyPictures' | 'tooManyRecords';
 
 export interface BackupTasks {
   progress: { taskName: TaskName; ratio: number } | null;

@@ -25,7 +25,12 @@ interface BackupOverviewProps {
   onChooseFile(): void;
 }
 
-export function BackupOverview({ counts, isBusy, onBackUp, onChooseFile }: BackupOverviewProps): ReactElement {
+export function BackupOverview({
+  counts,
+  isBusy,
+  onBackUp,
+  onChooseFile,
+}: BackupOverviewProps): ReactElement {
   const { t, formatDateTime } = useLocale();
   const [{ lastBackupAt }] = useSettings();
   const hasBackup = lastBackupAt !== null;
@@ -33,7 +38,10 @@ export function BackupOverview({ counts, isBusy, onBackUp, onChooseFile }: Backu
     <>
       <Card>
         <Row style={styles.status}>
-          <Disc icon={hasBackup ? 'shield-checkmark-outline' : 'shield-outline'} tone={hasBackup ? 'success' : 'warning'} />
+          <Disc
+            icon={hasBackup ? 'shield-checkmark-outline' : 'shield-outline'}
+            tone={hasBackup ? 'success' : 'warning'}
+          />
           <View style={styles.statusTexts}>
             <Text variant="metadata" color="textSecondary">
               {t('backup.lastBackup')}
@@ -57,7 +65,11 @@ export function BackupOverview({ counts, isBusy, onBackUp, onChooseFile }: Backu
         {TILE_ROWS.map((tableNames) => (
           <Row key={tableNames[0]} isStretched>
             {tableNames.map((tableName) => (
-              <StatTile key={tableName} value={String(counts[tableName])} label={t(`backup.counts.${tableName}`)} />
+              <StatTile
+                key={tableName}
+                value={String(counts[tableName])}
+                label={t(`backup.counts.${tableName}`)}
+              />
             ))}
           </Row>
         ))}

@@ -26,7 +26,11 @@ export function RestorePreview({ manifest, currentCounts }: RestorePreviewProps)
   return (
     <>
       {currentCounts.schools > 0 && (
-        <Notice tone="warning" title={t('backup.preview.warningTitle')} message={t('backup.preview.warning')} />
+        <Notice
+          tone="warning"
+          title={t('backup.preview.warningTitle')}
+          message={t('backup.preview.warning')}
+        />
       )}
       <Card>
         <Row style={styles.header}>
@@ -43,7 +47,13 @@ export function RestorePreview({ manifest, currentCounts }: RestorePreviewProps)
         <View>
           <Row aria-hidden style={styles.columnTitles}>
             {(['current', 'restored'] as const).map((column) => (
-              <Text key={column} variant="metadataStrong" color="textSecondary" style={styles.cell} {...CELL_PROPS}>
+              <Text
+                key={column}
+                variant="metadataStrong"
+                color="textSecondary"
+                style={styles.cell}
+                {...CELL_PROPS}
+              >
                 {t(`backup.preview.${column}`)}
               </Text>
             ))}

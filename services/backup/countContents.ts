@@ -15,6 +15,8 @@ export type ContentCounts = Record<(typeof COUNTED_TABLE_NAMES)[number], number>
 
 /** Counts what a backup would hold, and what a restore would replace. */
 export function countContents(database: Database): ContentCounts {
-  const counts = COUNTED_TABLE_NAMES.map((tableName) => `(SELECT count(*) FROM ${tableName}) AS ${tableName}`);
+  const counts = COUNTED_TABLE_NAMES.map(
+    (tableName) => `(SELECT count(*) FROM ${tableName}) AS ${tableName}`,
+  );
   return database.getAll<ContentCounts>(`SELECT ${counts}`)[0];
 }

@@ -48,7 +48,10 @@ function isQuestionList(value: unknown, test: Test): value is number[] {
     Array.isArray(value) &&
     value.every(
       (number, index) =>
-        Number.isInteger(number) && number >= 1 && number <= test.questionCount && value.indexOf(number) === index,
+        Number.isInteger(number) &&
+        number >= 1 &&
+        number <= test.questionCount &&
+        value.indexOf(number) === index,
     )
   );
 }
@@ -64,7 +67,14 @@ function parseMarks(row: ResultRow, test: Test): SheetMarks {
   ) {
     throw new BackupError('damaged', `the marks of result ${id} do not fit test ${test.id}`);
   }
-  return { studentId, markedGroup, group, isGroupConfirmed: isGroupConfirmed === 1, answers, uncertainQuestions };
+  return {
+    studentId,
+    markedGroup,
+    group,
+    isGroupConfirmed: isGroupConfirmed === 1,
+    answers,
+    uncertainQuestions,
+  };
 }
 
 export function createResultGrader(tests: Map<string, Test>): ResultGrader {
@@ -76,7 +86,10 @@ export function createResultGrader(tests: Map<string, Test>): ResultGrader {
       if (test?.state !== 'ready') throw new BackupError('damaged', `result ${id} belongs to a draft test`);
       if (studentId !== null) {
         const participantKey = `${testId} ${studentId}`;
-        activeCounts.set(participantKey, (activeCounts.get(participantKey) ?? 0) + Number(status === 'active'));
+        activeCounts.set(
+          participantKey,
+          (activeCounts.get(participantKey) ?? 0) + Number(status === 'active'),
+        );
       }
 
       const { score, group, isProvisional, suggestedGroup, flagCount } = gradeSheet(

@@ -5,7 +5,7 @@ import { BACKUP_TABLES, type BackupTable, getColumnNames, type TableName } from 
 
 export type Row = SqlValue[];
 
-/** Returns the rows of one table entry, or throws BackupError. Entries must come in the order of BACKUP_TABLES. */
+/** Returns the rows of one table entry, or throws BackupError. A table must come after those that it references. */
 export type RowValidator = (tableName: TableName, rows: unknown) => Row[];
 
 /** Checks each row's values, unique keys and references, as BACKUP_TABLES declares them. */
@@ -23,7 +23,9 @@ export function createRowValidator(): RowValidator {
     const keySet = getKeySet(tableName, keyColumnNames);
     const [firstIndex, secondIndex] = keyColumnNames.map((name) => getColumnNames(tableName).indexOf(name));
     const expectedKeyCount = keySet.size + rows.length;
-    rows.forEach((row) => keySet.add(secondIndex ? `${row[firstIndex]} ${row[secondIndex]}` : row[firstIndex]));
+    rows.forEach((row) =>
+      keySet.add(secondIndex === undefined ? row[firstIndex] : `${row[firstIndex]} ${row[secondIndex]}`),
+    );
     if (keySet.size !== expectedKeyCount) {
       throw new BackupError('damaged', `${tableName} has two rows with the same ${keyColumnNames}`);
     }
@@ -42,7 +44,10 @@ export function createRowValidator(): RowValidator {
         (row) => !isValid(row[index]) || (parentIds && row[index] !== null && !parentIds.has(row[index])),
       );
       if (invalidRow) {
-        throw new BackupError('damaged', `${tableName}.${columnName} is ${JSON.stringify(invalidRow[index])}`);
+        throw new BackupError(
+          'damaged',
+          `${tableName}.${columnName} is ${JSON.stringify(invalidRow[index])}`,
+        );
       }
     });
     uniqueKeys.forEach((keyColumnNames) => assertUnique(tableName, rows, keyColumnNames));

@@ -22,7 +22,10 @@ export interface ParsedTables {
 export type TableReader = (tableName: TableName, onEntry: (bytes: Uint8Array) => void) => Promise<void>;
 
 /** Validates and grades every row, or rejects with BackupError. */
-export async function parseTables(readTable: TableReader, rowCounts: Manifest['rowCounts']): Promise<ParsedTables> {
+export async function parseTables(
+  readTable: TableReader,
+  rowCounts: Manifest['rowCounts'],
+): Promise<ParsedTables> {
   const validateRows = createRowValidator();
   const batches: RowBatch[] = [];
 

@@ -51,7 +51,8 @@ function parseTest(row: TestRow, keyRows: KeyRow[]): Test {
 
 function findInvalidField(test: Test): string | undefined {
   const hasTemplate = FORM_TEMPLATES.some(
-    ({ questionCount, optionCount }) => questionCount === test.questionCount && optionCount === test.optionCount,
+    ({ questionCount, optionCount }) =>
+      questionCount === test.questionCount && optionCount === test.optionCount,
   );
   if (!hasTemplate) return 'form type';
 
@@ -60,7 +61,8 @@ function findInvalidField(test: Test): string | undefined {
   if (invalidDetail) return invalidDetail;
 
   const fittedKeys = fitKeys(test.keys, test);
-  const isAltered = (group: Group): boolean => JSON.stringify(fittedKeys[group]) !== JSON.stringify(test.keys[group]);
+  const isAltered = (group: Group): boolean =>
+    JSON.stringify(fittedKeys[group]) !== JSON.stringify(test.keys[group]);
   if (test.groups.some(isAltered)) return 'keys';
   return test.state === 'ready' && findMissingKeys(test).length > 0 ? 'state' : undefined;
 }

@@ -9,7 +9,10 @@ export interface TaskOptions {
 }
 
 /** Returns a function to await after each of stepCount steps. It rejects with CancelledError once signal aborts. */
-export function createStepReporter(stepCount: number, { onProgress, signal }: TaskOptions): () => Promise<void> {
+export function createStepReporter(
+  stepCount: number,
+  { onProgress, signal }: TaskOptions,
+): () => Promise<void> {
   const yieldWhenDue = createTimeSlicer();
   let finishedStepCount = 0;
   let reportedPercent = 0;

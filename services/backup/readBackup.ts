@@ -18,7 +18,9 @@ export interface VerifiedBackup {
   pictures: { row: Row; entry: ZipEntry }[];
 }
 
-async function openArchive(file: PickedFile): Promise<{ entries: Map<string, ZipEntry>; manifest: Manifest }> {
+async function openArchive(
+  file: PickedFile,
+): Promise<{ entries: Map<string, ZipEntry>; manifest: Manifest }> {
   assertWithinLimit('fileByteCount', file.byteCount);
   const entries = await readZipDirectory(file);
   const manifestEntry = entries?.get(MANIFEST_ENTRY_NAME);
@@ -33,7 +35,9 @@ async function openArchive(file: PickedFile): Promise<{ entries: Map<string, Zip
 function listTableEntries(entries: Map<string, ZipEntry>): ZipEntry[] {
   const directories = TABLE_NAMES.map(getTableDirectory);
   return [...entries.values()]
-    .filter(({ name }) => name.endsWith('.json') && directories.some((directory) => name.startsWith(directory)))
+    .filter(
+      ({ name }) => name.endsWith('.json') && directories.some((directory) => name.startsWith(directory)),
+    )
     .sort((first, second) => (first.name < second.name ? -1 : 1));
 }
 

@@ -37,7 +37,7 @@ function createView(bytes: Uint8Array): DataView {
 function parseDirectory(directory: Uint8Array): Map<string, ZipEntry> {
   const view = createView(directory);
   const entries = new Map<string, ZipEntry>();
-  for (let offset = 0; offset < directory.length; ) {
+  for (let offset = 0; offset < directory.length;) {
     const nameOffset = offset + DIRECTORY_HEADER.byteCount;
     if (nameOffset > directory.length || view.getUint32(offset, true) !== DIRECTORY_HEADER.signature) {
       throw new BackupError('damaged', `the central directory has no header at offset ${offset}`);
