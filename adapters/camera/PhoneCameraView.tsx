@@ -1,0 +1,73 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, type CameraRef, useCameraDevice } from 'react-native-vision-camera';
+
+import type { CameraViewProps } from '@/types/camera';
+import type { Point } from '@/types/forms';
+
+import { convertExposure } from './convertExposure';
+import { useLuminanceOutput } from './useLuminanceOutput';
+
+// CameraX rejects a request that a newer one or a stop has cancelled. Camera's `exposure` and `torchMode` props
+// would pass that to onError, so the controller is called directly.
+function ignoreCancelledRequest(): void {}
+
+function mapCameraPointsToView(camera: CameraRef | null, cameraPoints: Point[]): Point[] | null {
+  try {
+    return camera && cameraPoints.map((point) => camera.convertCameraPointToViewPoint(point));
+  } catch {
+    // The conversion throws until the preview has started.
+    return null;
+  }
+}
+
+export function PhoneCameraView({
+  isActive,
+  exposureEv,
+  isTorchOn,
+  onFrame,
+  onError,
+}: CameraViewProps): ReactElement | null {
+  const device = useCameraDevice('back');
+  const cameraRef = useRef<CameraRef>(null);
+  const [isStarted, setIsStarted] = useState(false);
+  const frameOutput = useLuminanceOutput(({ mapToCamera, ...frame }) => {
+    // A frame can be in flight when the screen is left.
+    if (!isActive || !cameraRef.current) return;
+    onFrame({
+      ...frame,
+      mapToView: (framePoints) => mapCameraPointsToView(cameraRef.current, framePoints.map(mapToCamera)),
+    });
+  });
+
+  // A stop resets both settings, so they are applied after each start.
+  const exposureBias = isStarted && device?.supportsExposureBias ? convertExposure(exposureEv, device) : null;
+  const canSetTorch = isStarted && device?.hasTorch;
+  useEffect(() => {
+    if (exposureBias === null) return;
+    cameraRef.current?.controller?.setExposureBias(exposureBias).catch(ignoreCancelledRequest);
+  }, [exposureBias]);
+  useEffect(() => {
+    if (!canSetTorch) return;
+    cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(ignoreCancelledRequest);
+  }, [canSetTorch, isTorchOn]);
+
+  if (!device) return null;
+  return (
+    <Camera
+      ref={cameraRef}
+      device={device}
+      outputs={[frameOutput]}
+      isActive={isActive}
+      // The reader accepts any rotation, and the accelerometer is erratic on a phone that is held flat.
+      orientationSource="interface"
+      resizeMode="cover"
+      onStarted={() => setIsStarted(true)}
+      onStopped={() => setIsStarted(false)}
+      onInterruptionStarted={() => setIsStarted(false)}
+      onInterruptionEnded={() => setIsStarted(true)}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
