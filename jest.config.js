@@ -1,12 +1,17 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+function createTransform(caller) {
+  const plugins = [require.resolve('./test/support/transformDynamicImport')];
+  return { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', ...caller }, plugins }] };
+}
+
 function createNodeProject(displayName, testMatch, overrides = {}) {
   return {
     displayName,
     testMatch,
     moduleNameMapper,
     testEnvironment: 'node',
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+    transform: createTransform({ isServer: true }),
     ...overrides,
   };
 }
@@ -17,6 +22,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{app,components,hooks,adapters}/**/__tests__/*.test.{ts,tsx}'],
     moduleNameMapper,
+    transform: createTransform({ bundler: 'jest', platform }),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
