@@ -1,1 +1,46 @@
-export const review = {};
+export const review = {
+  title: 'Review',
+  position: '{{position}} of {{total}}',
+  skip: 'Skip',
+  skipped: 'Skipped for now',
+  question: {
+    title: 'What is marked in question {{number}}?',
+    noPicture: 'There is no picture of this row. Check the paper sheet.',
+  },
+  student: {
+    title: 'Whose sheet is this?',
+    message: 'The number was read as {{number}}.',
+    picture: 'The name and the number as written on the sheet',
+    noPicture: 'There is no picture of the name. Check the paper sheet.',
+    search: 'Find or add a student',
+    discard: 'Discard this sheet',
+  },
+  group: {
+    missingTitle: 'Which group is this sheet?',
+    missing: 'No group of this test is clearly marked. Here is the score with each key.',
+    suggested:
+      'Group {{markedGroup}} is marked, but the sheet scores far higher with the key of group {{group}}.',
+  },
+  dispute: {
+    title: 'Two sheets have number {{number}}',
+    message: 'Keeping one for {{name}} deletes the other. If one is another student’s, give it to them.',
+    differences_one: 'Question {{questionNumbers}} differs.',
+    differences_other: '{{count}} answers differ: {{questionNumbers}}.',
+    groupDiffers: 'The groups differ.',
+    sameAnswers: 'The answers are the same, and one sheet was corrected by hand.',
+    keep: 'Keep this one',
+    give: 'Give to another',
+    sheetAction: '{{action}}: {{sheet}}',
+  },
+  finished: {
+    title: 'All reviewed',
+    message: 'Every sheet has its student, its group and clear answers.',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'Unclear marks, unknown students and missing groups appear here after a scan.',
+    skippedTitle_one: '{{count}} item skipped',
+    skippedTitle_other: '{{count}} items skipped',
+    skippedMessage: 'Some scores may change or be missing until you decide.',
+    reviewSkipped: 'Review skipped items',
+    later: 'Later',
+  },
+};

@@ -25,3 +25,13 @@ export function listQuestionRows(
     isUncertain: uncertainQuestions.includes(index + 1),
   }));
 }
+
+export function listDifferingQuestions(
+  test: TestDefinition,
+  first: SheetMarks,
+  second: SheetMarks,
+): number[] {
+  return listQuestionRows(test, first)
+    .filter(({ answer }, index) => answer !== second.answers[index])
+    .map(({ questionNumber }) => questionNumber);
+}
