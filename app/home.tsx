@@ -19,10 +19,6 @@ function isSchool(item: HomeItem): item is SchoolSummary {
   return 'classes' in item;
 }
 
-function renderItem({ item }: { item: HomeItem }): ReactElement {
-  return isSchool(item) ? <SchoolHeading school={item} /> : <ClassCard summary={item} />;
-}
-
 export function HomeScreen(): ReactElement {
   const { clock } = useAppContext();
   const { t, compareNames, formatDate } = useLocale();
@@ -42,7 +38,13 @@ export function HomeScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => (isSchool(item) ? 'school' : 'class')}
-        renderItem={renderItem}
+        renderItem={({ item }) =>
+          isSchool(item) ? (
+            <SchoolHeading school={item} isGuided={overview.guidance?.step === 'addClass'} />
+          ) : (
+            <ClassCard summary={item} />
+          )
+        }
         header={<HomeSummary overview={overview} />}
         ListFooterComponent={Shortcuts}
       />

@@ -26,9 +26,21 @@ export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElem
       {guidance && <GuidanceCard guidance={guidance} />}
       {totals.studentCount > 0 && (
         <Row isStretched>
-          <StatTile icon="easel-outline" value={String(totals.classCount)} label={t('home.classes')} />
-          <StatTile icon="people-outline" value={String(totals.studentCount)} label={t('home.students')} />
-          <StatTile icon="document-text-outline" value={String(totals.testCount)} label={t('home.tests')} />
+          <StatTile
+            icon="easel-outline"
+            value={String(totals.classCount)}
+            label={t('home.classes', { count: totals.classCount })}
+          />
+          <StatTile
+            icon="people-outline"
+            value={String(totals.studentCount)}
+            label={t('home.students', { count: totals.studentCount })}
+          />
+          <StatTile
+            icon="document-text-outline"
+            value={String(totals.testCount)}
+            label={t('home.tests', { count: totals.testCount })}
+          />
         </Row>
       )}
       {reviewQueues.length > 0 && <ReviewNotice queues={reviewQueues} />}

@@ -15,11 +15,13 @@ interface ClassFieldProps {
   onChange(classId: string): void;
 }
 
-/** Chooses one of the school's classes. */
-export function ClassField({ schoolId, classId, hint, onChange }: ClassFieldProps): ReactElement {
+/** Chooses one of the school's classes. Renders nothing when the school has no other. */
+export function ClassField({ schoolId, classId, hint, onChange }: ClassFieldProps): ReactElement | null {
   const { t, compareNames } = useLocale();
   const classes = useQuery(listSchoolClasses, schoolId);
   const [isChoosing, setIsChoosing] = useState(false);
+  if (classes.length < 2) return null;
+
   return (
     <Field label={t('roster.student.classLabel')} hint={hint}>
       <RowGroup>

@@ -36,6 +36,7 @@ export function NameForm({
   const { t } = useLocale();
   const [name, setName] = useState(storedName);
   const [errorCode, setErrorCode] = useState<ValidationCode | null>(null);
+  const isNew = storedName === '';
   const guard = useDiscardGuard(name.trim() !== storedName);
   const save = useAction(() => {
     try {
@@ -57,14 +58,14 @@ export function NameForm({
       <ScrollContent>
         <TextField
           label={label}
-          hint={hint}
+          hint={isNew ? hint : undefined}
           error={errorCode ? t(`validation.${errorCode}`) : undefined}
           value={name}
           onChangeText={(text) => {
             setName(text);
             setErrorCode(null);
           }}
-          autoFocus={storedName === ''}
+          autoFocus={isNew}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"

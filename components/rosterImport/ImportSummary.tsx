@@ -55,7 +55,7 @@ export function ImportSummary({ plan }: { plan: RosterImportPlan }): ReactElemen
               </Text>
               {remarks.length > 0 && (
                 <Text color="textSecondary" isCentered>
-                  {remarks.join(' ')}
+                  {remarks.join('\n')}
                 </Text>
               )}
             </View>

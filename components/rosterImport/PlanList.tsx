@@ -41,7 +41,8 @@ export function PlanList({ plan, header, onRenameClass }: PlanListProps): ReactE
   const filter = selectedFilter !== 'all' && plan.rowCounts[selectedFilter] === 0 ? 'all' : selectedFilter;
   const { classes } = plan;
   const isCollapsed = !isExpanded && classes.length > COLLAPSED_CLASS_COUNT + 1;
-  const newCount = classes.filter(({ classId }) => classId === null).length;
+  const newCount = plan.newClassNames.length;
+  const existingCount = new Set(classes.flatMap(({ classId }) => classId ?? [])).size;
   const items: PlanItem[] = [
     ...(isCollapsed ? [...classes.slice(0, COLLAPSED_CLASS_COUNT), 'showAllClasses' as const] : classes),
     'filter',
@@ -79,7 +80,7 @@ export function PlanList({ plan, header, onRenameClass }: PlanListProps): ReactE
                 >
                   {t('rosterImport.preview.classCounts', {
                     newCount,
-                    existingCount: classes.length - newCount,
+                    existingCount,
                   })}
                 </Text>
               }

@@ -62,7 +62,7 @@ export const rosterImport = {
     rowCount_other: '{{count}} rows · not saved yet',
     errorsTitle_one: '{{count}} row will be skipped',
     errorsTitle_other: '{{count}} rows will be skipped',
-    shortNumbersMessage: 'Excel removes leading zeros, so 00123 becomes 123.',
+    shortNumbersMessage: 'Some numbers have fewer than 5 digits. Excel may have removed their leading zeros.',
     errorsMessage: 'The Error filter below shows each reason.',
     addLeadingZeros: 'Add leading zeros',
     paddedTitle: 'Leading zeros added',

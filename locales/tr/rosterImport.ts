@@ -65,7 +65,7 @@ export const rosterImport: typeof english = {
     rowCount_other: '{{count}} satır · henüz kaydedilmedi',
     errorsTitle_one: '{{count}} satır atlanacak',
     errorsTitle_other: '{{count}} satır atlanacak',
-    shortNumbersMessage: 'Excel baştaki sıfırları siler; 00123, 123 olur.',
+    shortNumbersMessage: 'Bazı numaralar 5 haneden kısa. Excel baştaki sıfırları silmiş olabilir.',
     errorsMessage: 'Nedenleri aşağıdaki Hatalı filtresinde görebilirsiniz.',
     addLeadingZeros: 'Başına sıfır ekle',
     paddedTitle: 'Numaraların başına sıfır eklendi',

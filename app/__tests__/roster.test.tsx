@@ -1,0 +1,69 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { loadSampleClass } from '@/dev/sample/sampleData';
+import { listClasses } from '@/services/roster/classes';
+import { createSchool, listSchools } from '@/services/roster/schools';
+import { renderApp } from '@/test/support/renderApp';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function createFilePicker(content) {
+  const bytes = new TextEncoder().encode(content);
+  return {
+    pickFile: async () => ({
+      name: 'list.csv',
+      byteCount: bytes.length,
+      readBytes: async () => bytes,
+      release() {},
+    }),
+  };
+}
+
+test('saving a school advances the guidance', async () => {
+  await renderApp();
+
+  await pressButton('Get started');
+  await userEvent.paste(screen.getByLabelText('School name'), 'Çamlıtepe');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Add a class' })).toBeOnTheScreen();
+});
+
+test('an empty school name is refused at the field', async () => {
+  const { storage } = await renderApp();
+
+  await pressButton('Get started');
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a name of 1 to 80 characters')).toBeOnTheScreen();
+  expect(listSchools(storage.database)).toEqual([]);
+});
+
+test('a used number shows the student who has it', async () => {
+  await renderApp({ seed: loadSampleClass });
+  await userEvent.press(screen.getByText('9-B'));
+
+  await pressButton('Add student');
+  await userEvent.paste(screen.getByLabelText('Student number'), '123');
+  await pressButton('Save');
+
+  expect(screen.getByText('00123 belongs to Işıl Deneme in 9-B.')).toBeOnTheScreen();
+});
+
+test('an import on a full disk writes nothing and keeps the preview', async () => {
+  const { storage, faultStore } = await renderApp({
+    seed: (seedStorage) => createSchool(seedStorage, 'Çamlıtepe'),
+    overrides: { filePicker: createFilePicker('number,name,class\n00123,Ada Kurgu,9-B') },
+  });
+  await pressButton('Import CSV');
+  await pressButton('Choose file');
+  act(() => faultStore.update({ isDiskFull: true }));
+
+  await pressButton('Import 1 student');
+
+  expect(await screen.findByText('Not saved – free space')).toBeOnTheScreen();
+  expect(screen.getByText('Ada Kurgu')).toBeOnTheScreen();
+  expect(listClasses(storage.database)).toEqual([]);
+});
