@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { ClassFilter } from '@/components/tests/ClassFilter';
 import { NoTestsState } from '@/components/tests/NoTestsState';
 import { TestCard } from '@/components/tests/TestCard';
+import { TestedClassFilter } from '@/components/tests/TestedClassFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListContent } from '@/components/ui/ListContent';
@@ -62,7 +62,7 @@ export function TestsScreen(): ReactElement {
               onChangeText={(searchText) => setFilter({ classId, searchText, limit: TEST_PAGE_SIZE })}
             />
             {classes.length > 1 && (
-              <ClassFilter
+              <TestedClassFilter
                 classes={classes}
                 selectedClassId={classId}
                 onSelect={(id) => setFilter({ ...filter, classId: id, limit: TEST_PAGE_SIZE })}

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import type { StackParamList } from '@/types/navigation';
+import type { AnswerKeys } from '@/types/tests';
 
-import type { AnswerKeysState } from './useAnswerKeys';
 import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
 import { useStackNavigation } from './useStackNavigation';
 
@@ -17,7 +17,8 @@ export interface KeyExit {
 /** Going back from Answer key loses nothing: Test edit takes the unsaved keys, and any other screen asks first. */
 export function useKeyExit(
   params: StackParamList['AnswerKey'],
-  { keys, hasChanges }: AnswerKeysState,
+  keys: AnswerKeys,
+  hasChanges: boolean,
 ): KeyExit {
   const navigation = useStackNavigation();
   const isAboveTestEdit = params.details !== undefined;

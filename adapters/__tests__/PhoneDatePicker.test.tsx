@@ -12,12 +12,21 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
-const nativeDialog = jest.requireMock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker').default;
+const nativeDialog = jest.requireMock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+).default;
 const LOCAL_NOON = new Date(2027, 2, 5, 12).getTime();
 const LATE_ON_NEW_YEARS_EVE = new Date(2027, 11, 31, 23, 59).getTime();
 
 function createProps() {
-  return { date: '2027-03-05', language: 'tr', isDark: true, accentColor: '#20BE7B', onSelect: jest.fn(), onDismiss: jest.fn() };
+  return {
+    date: '2027-03-05',
+    language: 'tr',
+    isDark: true,
+    accentColor: '#20BE7B',
+    onSelect: jest.fn(),
+    onDismiss: jest.fn(),
+  };
 }
 
 async function renderPicker() {

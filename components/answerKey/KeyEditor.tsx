@@ -1,5 +1,7 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { SheetCapture } from '@/components/scan/SheetCapture';
 import { DeleteTestButton } from '@/components/tests/DeleteTestButton';
 import { UnsavedTestDialog } from '@/components/tests/UnsavedTestDialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,17 +10,19 @@ import { useAnswerKeys } from '@/hooks/useAnswerKeys';
 import { useKeyExit } from '@/hooks/useKeyExit';
 import { useLocale } from '@/hooks/useLocale';
 import { useSaveTest } from '@/hooks/useSaveTest';
+import { getTemplateId } from '@/services/forms/templates';
 import type { EditedTest } from '@/services/tests/getEditedTest';
 import { findMissingKeys } from '@/services/tests/testRules';
 import type { StackParamList } from '@/types/navigation';
+import type { SheetReading } from '@/types/reader';
 import type { AnswerKey, Group, TestDefinition } from '@/types/tests';
 
 import { KeyFooter } from './KeyFooter';
 import { KeyGrid, type KeyGridTarget } from './KeyGrid';
 import { KeyGroupTabs } from './KeyGroupTabs';
 import { KeyIntroduction } from './KeyIntroduction';
-import { KeyScanner } from './KeyScanner';
 import { QuestionSheet } from './QuestionSheet';
+import { ScannedKeySheet } from './ScannedKeySheet';
 
 interface KeyEditorProps {
   editedTest: EditedTest;
@@ -31,7 +35,11 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
   const { storedTest, locks } = editedTest;
   const { groups } = initialDefinition;
   const answerKeys = useAnswerKeys(initialDefinition);
-  const { guard, openDetails } = useKeyExit(params, answerKeys);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [reading, setReading] = useState<SheetReading | null>(null);
+  // While the camera is open, going back closes only the camera.
+  usePreventRemove(isCapturing, () => setIsCapturing(false));
+  const { guard, openDetails } = useKeyExit(params, answerKeys.keys, answerKeys.hasChanges && !isCapturing);
   const saving = useSaveTest(editedTest, guard);
   const definition = { ...initialDefinition, keys: answerKeys.keys };
   const missingKeys = findMissingKeys(definition);
@@ -43,7 +51,6 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
   );
   const [wasSaveRefused, setWasSaveRefused] = useState(false);
   const [openQuestionNumber, setOpenQuestionNumber] = useState<number | null>(null);
-  const [isScanning, setIsScanning] = useState(false);
   const { group } = target;
 
   function saveIfComplete(): void {
@@ -56,7 +63,7 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
   }
 
   function applyScannedKey(scannedGroup: Group, key: AnswerKey): void {
-    setIsScanning(false);
+    setReading(null);
     answerKeys.setKey(scannedGroup, key);
     const [firstSkipped] = findMissingKeys({
       ...definition,
@@ -64,6 +71,20 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
       keys: { [scannedGroup]: key },
     });
     setTarget(firstSkipped ?? { group: scannedGroup });
+  }
+
+  if (isCapturing) {
+    return (
+      <SheetCapture
+        templateId={getTemplateId(definition.questionCount, definition.optionCount)}
+        title={t('answerKey.scan.title')}
+        onRead={(sheetReading) => {
+          setReading(sheetReading);
+          setIsCapturing(false);
+        }}
+        onClose={() => setIsCapturing(false)}
+      />
+    );
   }
 
   const saveDraft = missingKeys.length > 0 && !locks.hasResults ? () => saving.run(definition) : undefined;
@@ -105,7 +126,7 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
         definition={definition}
         target={target}
         areMissingKeysMarked={wasSaveRefused}
-        header={<KeyIntroduction hasResults={locks.hasResults} onScan={() => setIsScanning(true)} />}
+        header={<KeyIntroduction hasResults={locks.hasResults} onScan={() => setIsCapturing(true)} />}
         onSelect={answerKeys.setEntry}
         onOpenQuestion={setOpenQuestionNumber}
       />
@@ -117,12 +138,17 @@ export function KeyEditor({ editedTest, initialDefinition, params }: KeyEditorPr
           onClose={() => setOpenQuestionNumber(null)}
         />
       )}
-      {isScanning && (
-        <KeyScanner
+      {reading && (
+        <ScannedKeySheet
           definition={definition}
           openGroup={group}
+          reading={reading}
           onConfirm={applyScannedKey}
-          onClose={() => setIsScanning(false)}
+          onRescan={() => {
+            setReading(null);
+            setIsCapturing(true);
+          }}
+          onClose={() => setReading(null)}
         />
       )}
       <UnsavedTestDialog guard={guard} onSaveDraft={saveDraft} />

@@ -32,7 +32,9 @@ function MissingKeyAlert({
     group: position.group,
     number: position.questionNumber,
   });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <Row role="alert">
       <Icon name="alert-circle" size={16} color="danger" />

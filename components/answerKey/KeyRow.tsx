@@ -57,14 +57,14 @@ export const KeyRow = memo(function KeyRow({
   const { colors } = useTheme();
   const { t } = useLocale();
   const question = t('common.question', { number: questionNumber });
-  const normalBackground = isHighlighted ? colors.primaryTint : colors.surface;
+  const highlightColor = isMissing ? colors.lowTint : colors.primaryTint;
   const unselectedAppearance = isMissing ? 'missing' : 'empty';
 
   return (
     <View
       style={[
         styles.row,
-        { backgroundColor: isMissing ? colors.lowTint : normalBackground, borderColor: colors.border },
+        { backgroundColor: isHighlighted ? highlightColor : colors.surface, borderColor: colors.border },
       ]}
     >
       <View

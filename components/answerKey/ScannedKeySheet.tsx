@@ -14,7 +14,7 @@ import type { AnswerKey, Group, TestDefinition } from '@/types/tests';
 
 import { KeyPreview } from './KeyPreview';
 
-export interface ScannedKeySheetProps {
+interface ScannedKeySheetProps {
   definition: TestDefinition;
   /** The group whose tab is open. */
   openGroup: Group;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { Field, type FieldProps } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Row';
 import { useLocale } from '@/hooks/useLocale';
 import { PENALTY_RULES, type PenaltyRule } from '@/types/tests';
+
+const FRACTIONS: Record<PenaltyRule, string> = { none: '0', quarter: '¼', third: '⅓' };
 
 interface PenaltyFieldProps extends FieldProps {
   penaltyRule: PenaltyRule;
@@ -15,16 +16,16 @@ export function PenaltyField({ penaltyRule, onChange, ...fieldProps }: PenaltyFi
   const { t } = useLocale();
   return (
     <Field {...fieldProps}>
-      <Row role="radiogroup" aria-label={fieldProps.label} isWrapping>
-        {PENALTY_RULES.map((rule) => (
-          <Chip
-            key={rule}
-            label={t(`common.penaltyRule.${rule}`)}
-            isSelected={rule === penaltyRule}
-            onPress={() => onChange(rule)}
-          />
-        ))}
-      </Row>
+      <ChoiceTiles
+        label={fieldProps.label}
+        choices={PENALTY_RULES.map((rule) => ({
+          value: rule,
+          label: FRACTIONS[rule],
+          detail: t(`common.penaltyRule.${rule}`),
+        }))}
+        selectedValue={penaltyRule}
+        onSelect={onChange}
+      />
     </Field>
   );
 }

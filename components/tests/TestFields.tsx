@@ -64,18 +64,6 @@ export function TestFields({
       </View>
       <DateField date={form.date} onChange={(date) => onChange({ date })} />
       <FormTypeField formType={form} isLocked={locks.hasResults} onChange={onChange} />
-      <View onLayout={reportLayout('usedQuestionCount')}>
-        <TextField
-          label={t('tests.edit.usedQuestionCount')}
-          placeholder={t('tests.edit.allQuestions', { questionCount: form.questionCount })}
-          hint={t('tests.edit.usedQuestionCountHint')}
-          error={getError('usedQuestionCount')}
-          value={form.usedQuestionCount}
-          inputMode="numeric"
-          maxLength={2}
-          onChangeText={(usedQuestionCount) => onChange({ usedQuestionCount })}
-        />
-      </View>
       <View onLayout={reportLayout('groups')}>
         <GroupsField
           groups={form.groups}
@@ -90,6 +78,18 @@ export function TestFields({
         penaltyRule={form.penaltyRule}
         onChange={(penaltyRule) => onChange({ penaltyRule })}
       />
+      <View onLayout={reportLayout('usedQuestionCount')}>
+        <TextField
+          label={t('tests.edit.usedQuestionCount')}
+          placeholder={t('tests.edit.allQuestions', { questionCount: form.questionCount })}
+          hint={t('tests.edit.usedQuestionCountHint')}
+          error={getError('usedQuestionCount')}
+          value={form.usedQuestionCount}
+          inputMode="numeric"
+          maxLength={2}
+          onChangeText={(usedQuestionCount) => onChange({ usedQuestionCount })}
+        />
+      </View>
       <View onLayout={reportLayout('pointPerQuestion')}>
         <TextField
           label={t('tests.edit.pointPerQuestion')}

@@ -1,7 +1,6 @@
 export const tests = {
   create: 'Create a test',
   search: 'Search tests',
-  allClasses: 'All classes',
   noClass: {
     title: 'Start with a class',
     message: 'Every test belongs to a class. Add one, then create your first test.',
@@ -36,7 +35,7 @@ export const tests = {
     optionCount: '{{optionCount}} options',
     usedQuestionCount: 'Questions used',
     allQuestions: 'All {{questionCount}}',
-    usedQuestionCountHint: 'For a shorter test. The rows after it are not scored.',
+    usedQuestionCountHint: 'For a shorter test. The remaining rows are not scored.',
     groups: 'Groups',
     groupsHint: 'Each group has its own answer key.',
     groupsLocked: 'Each group has its own answer key. A group with results stays on the test.',
@@ -59,7 +58,7 @@ export const tests = {
   noScoreChanged: 'No score changed',
   unsaved: {
     title: 'Keep this test as a draft?',
-    message: 'Its answer key is not complete. You can finish it later from Tests, and scan once it is.',
+    message: 'Its answer key is not complete. You can finish it later from the Tests tab.',
   },
   actions: {
     editDetails: 'Edit details',

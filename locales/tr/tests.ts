@@ -3,7 +3,6 @@ import type { tests as english } from '@/locales/en/tests';
 export const tests: typeof english = {
   create: 'Sınav oluştur',
   search: 'Sınav ara',
-  allClasses: 'Tüm sınıflar',
   noClass: {
     title: 'Önce bir sınıf gerekli',
     message: 'Her sınav bir sınıfa aittir. Bir sınıf ekleyin, ardından ilk sınavınızı oluşturun.',

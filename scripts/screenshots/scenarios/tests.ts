@@ -48,7 +48,8 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    seed: (storage) => storage.database.run('DELETE FROM tests WHERE id = ?', [loadSampleClass(storage).testId]),
+    seed: (storage) =>
+      storage.database.run('DELETE FROM tests WHERE id = ?', [loadSampleClass(storage).testId]),
     async run({ t, tap }, capture) {
       await tap(t('common.tabs.Tests'), 'tab');
       await capture('tests-no-test');
@@ -93,6 +94,11 @@ export const scenarios: Scenario[] = [
       await tap(t('common.done'));
       await tap(t('common.save'));
       await capture('answer-key-refused');
+      await preview.pressPanelButtons('Doubtful sheet');
+      await tap(t('answerKey.scan.open'));
+
+      await preview.getByText(t('answerKey.scan.confirmTitle')).waitFor();
+      await capture('answer-key-scanned');
     },
   },
   {

@@ -21,7 +21,10 @@ function createMarks(overrides = {}) {
 
 describe('group', () => {
   test('scores with the key of markedGroup', () => {
-    const grade = gradeSheet(createTestWithGroups(['A', 'B']), createMarks({ markedGroup: 'B', answers: 'B'.repeat(20) }));
+    const grade = gradeSheet(
+      createTestWithGroups(['A', 'B']),
+      createMarks({ markedGroup: 'B', answers: 'B'.repeat(20) }),
+    );
 
     expect(grade).toMatchObject({ group: 'B', score: { scoreHundredths: 10000 }, flagCount: 0 });
   });
@@ -51,7 +54,12 @@ describe('suggestedGroup', () => {
   test('is flagged, and the sheet keeps its own group and score', () => {
     const grade = gradeSheet(fourGroupTest, createMarks({ answers: 'B'.repeat(20) }));
 
-    expect(grade).toMatchObject({ group: 'A', score: { scoreHundredths: 0 }, suggestedGroup: 'B', flagCount: 1 });
+    expect(grade).toMatchObject({
+      group: 'A',
+      score: { scoreHundredths: 0 },
+      suggestedGroup: 'B',
+      flagCount: 1,
+    });
   });
 
   test.each([
@@ -63,7 +71,9 @@ describe('suggestedGroup', () => {
   });
 
   test('is the best of several better groups', () => {
-    expect(gradeSheet(fourGroupTest, createMarks({ answers: 'BBBBBBCCCCCCCCDDDDDD' })).suggestedGroup).toBe('C');
+    expect(gradeSheet(fourGroupTest, createMarks({ answers: 'BBBBBBCCCCCCCCDDDDDD' })).suggestedGroup).toBe(
+      'C',
+    );
   });
 
   test('is null once the teacher has confirmed the group', () => {
@@ -83,7 +93,10 @@ describe('flags', () => {
   test('an uncertain row after usedQuestionCount is not flagged', () => {
     const shorterTest = createTestWithGroups(['A'], { usedQuestionCount: 17 });
 
-    expect(gradeSheet(shorterTest, createMarks({ uncertainQuestions: [18] }))).toMatchObject({ isProvisional: false, flagCount: 0 });
+    expect(gradeSheet(shorterTest, createMarks({ uncertainQuestions: [18] }))).toMatchObject({
+      isProvisional: false,
+      flagCount: 0,
+    });
   });
 
   test('an unknown student is scored and flagged', () => {
@@ -96,5 +109,7 @@ describe('flags', () => {
 test('pointPerQuestion does not change the score', () => {
   const weightedTest = createTestWithGroups(['A'], { pointPerQuestion: 2.5 });
 
-  expect(gradeSheet(weightedTest, createMarks({ answers: 'AB'.repeat(10) })).score.scoreHundredths).toBe(5000);
+  expect(gradeSheet(weightedTest, createMarks({ answers: 'AB'.repeat(10) })).score.scoreHundredths).toBe(
+    5000,
+  );
 });

@@ -6,7 +6,10 @@ import { getOutcome, scoreAnswers } from '../scoreAnswers';
 
 function scoreCounts(correctCount, wrongCount, blankCount, penaltyRule) {
   const answers = 'A'.repeat(correctCount) + 'B'.repeat(wrongCount) + '-'.repeat(blankCount);
-  return scoreAnswers(answers, Array(answers.length).fill('A'), { usedQuestionCount: answers.length, penaltyRule });
+  return scoreAnswers(answers, Array(answers.length).fill('A'), {
+    usedQuestionCount: answers.length,
+    penaltyRule,
+  });
 }
 
 test.each([
@@ -31,7 +34,13 @@ test.each([
   ['quarter', 11000, 5500],
   ['third', 10668, 5334],
 ])('12 correct, 4 wrong and 4 blank with penaltyRule %s', (penaltyRule, netThousandths, scoreHundredths) => {
-  expect(scoreCounts(12, 4, 4, penaltyRule)).toEqual({ correctCount: 12, wrongCount: 4, blankCount: 4, netThousandths, scoreHundredths });
+  expect(scoreCounts(12, 4, 4, penaltyRule)).toEqual({
+    correctCount: 12,
+    wrongCount: 4,
+    blankCount: 4,
+    netThousandths,
+    scoreHundredths,
+  });
 });
 
 test.each([
@@ -56,7 +65,10 @@ test('ignores the rows after usedQuestionCount', () => {
 });
 
 describe('for any sheet and key', () => {
-  const keyEntry = fc.oneof(fc.constant('X'), fc.subarray([...'ABCDE'], { minLength: 1, maxLength: 2 }).map((letters) => letters.join('')));
+  const keyEntry = fc.oneof(
+    fc.constant('X'),
+    fc.subarray([...'ABCDE'], { minLength: 1, maxLength: 2 }).map((letters) => letters.join('')),
+  );
   const sheet = fc.record({
     answers: fc.string({ unit: fc.constantFrom(...'ABCDE-*'), minLength: 40, maxLength: 40 }),
     key: fc.array(keyEntry, { minLength: 40, maxLength: 40 }),
@@ -80,7 +92,9 @@ describe('for any sheet and key', () => {
   test('each count equals the number of questions with that outcome', () => {
     checkScores(({ correctCount, wrongCount, blankCount }, { answers, key, usedQuestionCount }) => {
       const expectedCounts = { correct: 0, wrong: 0, blank: 0 };
-      key.slice(0, usedQuestionCount).forEach((entry, index) => expectedCounts[getOutcome(answers[index], entry)]++);
+      key
+        .slice(0, usedQuestionCount)
+        .forEach((entry, index) => expectedCounts[getOutcome(answers[index], entry)]++);
       expect({ correct: correctCount, wrong: wrongCount, blank: blankCount }).toEqual(expectedCounts);
     });
   });

@@ -8,7 +8,11 @@ test('takes only the used rows with one clear mark', () => {
 });
 
 test('lists each skipped used row under one reason', () => {
-  expect(convertReadingToKey(READING, DETAILS).skippedQuestions).toEqual({ blank: [2], multiple: [3], uncertain: [4] });
+  expect(convertReadingToKey(READING, DETAILS).skippedQuestions).toEqual({
+    blank: [2],
+    multiple: [3],
+    uncertain: [4],
+  });
 });
 
 test.each([

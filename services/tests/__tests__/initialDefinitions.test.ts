@@ -32,7 +32,10 @@ describe('getDefaultDefinition', () => {
     const schoolId = createSchool(storage, 'Other');
     const classId = createClass(storage, schoolId, '5-A');
 
-    expect(getDefaultDefinition(storage.database, TODAY, classId)).toMatchObject({ schoolId, classIds: [classId] });
+    expect(getDefaultDefinition(storage.database, TODAY, classId)).toMatchObject({
+      schoolId,
+      classIds: [classId],
+    });
   });
 
   test('takes penaltyRule from the settings', () => {
@@ -44,7 +47,9 @@ describe('getDefaultDefinition', () => {
 
 describe('duplicateDefinition', () => {
   test('changes only the name and the date', () => {
-    expect(duplicateDefinition(createDefinition(), TODAY, '(copy)')).toEqual(createDefinition({ name: 'Quiz (copy)', date: TODAY }));
+    expect(duplicateDefinition(createDefinition(), TODAY, '(copy)')).toEqual(
+      createDefinition({ name: 'Quiz (copy)', date: TODAY }),
+    );
   });
 
   test('keeps the name within 80 characters', () => {

@@ -13,7 +13,9 @@ beforeAll(async () => {
   const storage = await createNodeStorage();
   database = storage.database;
   const schoolId = createSchool(storage, 'School');
-  classIdByName = Object.fromEntries(['9-A', '9-B', '9-C'].map((name) => [name, createClass(storage, schoolId, name)]));
+  classIdByName = Object.fromEntries(
+    ['9-A', '9-B', '9-C'].map((name) => [name, createClass(storage, schoolId, name)]),
+  );
   for (const [name, date, classNames] of [
     ['IŞIK ve Ses', '2027-01-05', ['9-A']],
     ['Algebra 100%', '2027-02-01', ['9-A', '9-B']],
@@ -63,5 +65,9 @@ test.each([
 });
 
 test('listTestedClasses leaves out a class without tests', () => {
-  expect(listTestedClasses(database).map(({ name }) => name).sort()).toEqual(['9-A', '9-B']);
+  expect(
+    listTestedClasses(database)
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['9-A', '9-B']);
 });

@@ -20,9 +20,11 @@ beforeEach(async () => {
   otherStudentId = createStudent(storage, { classId: otherClassId, number: '00900', name: 'Ada Deneme' });
 });
 
-const scanSheet = (studentNumber) => saveReading(storage, sample.testId, { ...SAMPLE_READING, studentNumber });
+const scanSheet = (studentNumber) =>
+  saveReading(storage, sample.testId, { ...SAMPLE_READING, studentNumber });
 const shareTest = () => changeTest(storage, sample.testId, { classIds: [sample.classId, otherClassId] });
-const addNewcomer = () => createStudent(storage, { classId: sample.classId, number: '00800', name: 'Can Örnek' });
+const addNewcomer = () =>
+  createStudent(storage, { classId: sample.classId, number: '00800', name: 'Can Örnek' });
 const findParticipant = (number) =>
   listParticipants(storage.database, sample.testId).find((participant) => participant.number === number);
 

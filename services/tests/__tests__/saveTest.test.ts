@@ -20,12 +20,17 @@ beforeEach(async () => {
 });
 
 function createAndGetTest(overrides) {
-  const definition = createDefinition({ schoolId: sample.schoolId, classIds: [sample.classId], ...overrides });
+  const definition = createDefinition({
+    schoolId: sample.schoolId,
+    classIds: [sample.classId],
+    ...overrides,
+  });
   return getTest(storage.database, createTest(storage, definition));
 }
 
 const changeSampleTest = (changes) => changeTest(storage, sample.testId, changes);
-const scanSheet = (overrides = {}) => saveReading(storage, sample.testId, { ...SAMPLE_READING, ...overrides });
+const scanSheet = (overrides = {}) =>
+  saveReading(storage, sample.testId, { ...SAMPLE_READING, ...overrides });
 const getScore = ({ id }) => getResult(storage.database, id).score?.scoreHundredths;
 const errorWithCode = (code) => expect.objectContaining({ code });
 
@@ -81,7 +86,9 @@ describe('createTest', () => {
   test('refuses a class of another school', () => {
     const otherClassId = createClass(storage, createSchool(storage, 'Other'), '9-B');
 
-    expect(() => createAndGetTest({ classIds: [sample.classId, otherClassId] })).toThrow(errorWithCode('recordMissing'));
+    expect(() => createAndGetTest({ classIds: [sample.classId, otherClassId] })).toThrow(
+      errorWithCode('recordMissing'),
+    );
   });
 });
 
@@ -146,7 +153,9 @@ describe('rescoring', () => {
 
   test('keeps the old key when the scores cannot be stored', () => {
     scanSheet();
-    storage.connection.execute("CREATE TRIGGER fail BEFORE UPDATE ON results BEGIN SELECT RAISE(ABORT, 'write failed'); END");
+    storage.connection.execute(
+      "CREATE TRIGGER fail BEFORE UPDATE ON results BEGIN SELECT RAISE(ABORT, 'write failed'); END",
+    );
 
     expect(() => changeSampleTest({ keys: { A: editSampleKey({ 3: 'B' }) } })).toThrow('write failed');
     expect(getTest(storage.database, sample.testId).keys.A.join('')).toBe(SAMPLE_KEY);
@@ -211,11 +220,14 @@ describe('deleteTest', () => {
     expect(countActiveResults(storage.database, sample.testId)).toBe(2);
   });
 
-  test.each(['tests', 'answer_keys', 'test_classes', 'results', 'stored_participants'])('empties %s', (tableName) => {
-    scanSheet();
+  test.each(['tests', 'answer_keys', 'test_classes', 'results', 'stored_participants'])(
+    'empties %s',
+    (tableName) => {
+      scanSheet();
 
-    deleteTest(storage.database, sample.testId);
+      deleteTest(storage.database, sample.testId);
 
-    expect(storage.database.getAll(`SELECT * FROM ${tableName}`)).toEqual([]);
-  });
+      expect(storage.database.getAll(`SELECT * FROM ${tableName}`)).toEqual([]);
+    },
+  );
 });
