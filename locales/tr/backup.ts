@@ -1,9 +1,9 @@
 import type { backup as english } from '@/locales/en/backup';
 
 export const backup: typeof english = {
-  title: 'Yedekle ve geri yükle',
+  title: 'Yedekleme ve geri yükleme',
   lastBackup: 'Son yedek',
-  noBackup: 'Henüz yedek yok',
+  noBackup: 'Henüz yedek alınmadı',
   explanation:
     'Çalışmalarınız yalnızca bu telefonda. Yedek; sınıflarınızı, sınavlarınızı, sonuçları, görüntüleri ve ayarları içeren tek bir dosyadır.',
   backUp: 'Şimdi yedekle',

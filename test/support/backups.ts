@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { collectContent } from '@/dev/fakes/collectContent';
 import { addSampleResults, loadSampleClass, SAMPLE_READING } from '@/dev/sample/sampleData';
+import { createPickedFile } from '@/scripts/support/createPickedFile';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { TABLE_NAMES } from '@/services/backup/tables';
@@ -50,15 +51,6 @@ export async function seedSchoolData(storage) {
 
 export function createBackupBytes(storage, options = {}) {
   return collectContent({ writeContent: (append) => writeBackup(storage, append, options) });
-}
-
-export function createPickedFile(bytes) {
-  return {
-    name: 'Fourmark-backup.zip',
-    byteCount: bytes.length,
-    readBytes: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
-    release: jest.fn(),
-  };
 }
 
 export async function restoreBytes(storage, bytes, options = {}) {

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
 import { createNodeStorage } from '@/scripts/support/createNodeStorage';
+import { createPickedFile } from '@/scripts/support/createPickedFile';
 import { getActiveResult } from '@/services/results/resultQueries';
 import { getSettings } from '@/services/settings/settings';
 import { listParticipants } from '@/services/tests/participants';
 import {
   createBackupBytes,
-  createPickedFile,
   dumpSchoolData,
   editBackup,
   restoreBytes,
