@@ -60,7 +60,7 @@ export function TestStatisticsScreen({
       {classes.length > 1 && (
         <ClassFilter classes={classes} selectedClassId={classId} onSelect={setSelectedClassId} />
       )}
-      {reviewItemCount > 0 && (
+      {reviewItemCount > 0 && selectedTab !== 'frequency' && (
         <Notice
           tone="warning"
           icon="flag"

@@ -5,7 +5,7 @@ export interface RankingStudent {
   studentId: string;
   number: string;
   name: string;
-  /** The class in which the student took the test. null when that class was deleted. */
+  /** The class in which the student took the test. null when it is not one of the test's classes. */
   className: string | null;
 }
 
@@ -82,6 +82,7 @@ export type DiscriminationVerdict =
   | 'fair'
   | 'weak'
   | 'negative'
+  | 'majorityDistractor'
   | 'cancelled'
   | 'tooFewSheets'
   | 'allCorrect'

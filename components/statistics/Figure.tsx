@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
@@ -7,12 +8,13 @@ interface FigureProps {
   label: string;
   value: string;
   color?: ColorName;
+  style?: StyleProp<TextStyle>;
 }
 
 /** A label with its value on one line. */
-export function Figure({ label, value, color }: FigureProps): ReactElement {
+export function Figure({ label, value, color, style }: FigureProps): ReactElement {
   return (
-    <Text variant="metadata" color="textSecondary">
+    <Text variant="metadata" color="textSecondary" style={style}>
       {label}{' '}
       <Text variant="metadataStrong" color={color}>
         {value}

@@ -49,11 +49,13 @@ export function RankCard({
           <Text variant="metadata" color="textSecondary" numberOfLines={2}>
             {metadata}
           </Text>
+          {isProvisional && (
+            <View style={styles.badge}>
+              <Badge label={t('common.provisional')} tone="warning" icon="flag" />
+            </View>
+          )}
         </View>
-        <View style={styles.trailing}>
-          <View>{trailing}</View>
-          {isProvisional && <Badge label={t('common.provisional')} tone="warning" />}
-        </View>
+        <View>{trailing}</View>
       </Row>
       {children}
     </Card>
@@ -63,6 +65,6 @@ export function RankCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.small, padding: SPACING.medium },
   identity: { gap: 10 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: 4 },
   texts: { flex: 1 },
+  badge: { marginTop: 4 },
 });

@@ -58,7 +58,11 @@ function PendingRow({ test, entry: { student, result } }: RowProps<PendingEntry>
       trailing={<Icon name="chevron-forward" size={18} color="outline" />}
       onPress={() => navigation.navigate('ResultDetail', { resultId: result.id })}
     >
-      {result.group === null && <Badge label={t('common.groupMissing')} tone="warning" icon="flag" />}
+      {result.group === null && (
+        <Row style={styles.underName}>
+          <Badge label={t('common.groupMissing')} tone="warning" icon="flag" />
+        </Row>
+      )}
     </RankCard>
   );
 }
@@ -74,7 +78,7 @@ function AbsentRow({ test, entry: { student } }: RowProps<AbsentEntry>): ReactEl
       trailing={<Badge label={t('statistics.ranking.absent')} />}
       onPress={() => navigation.navigate('ManualEntry', { testId: test.id, studentId: student.studentId })}
     >
-      <Row style={styles.manualEntry}>
+      <Row style={styles.underName}>
         <Icon name="create-outline" size={16} color="primary" />
         <Text variant="metadataStrong" color="primary">
           {t('statistics.ranking.enterAnswers')}
@@ -96,5 +100,5 @@ export function RankingRow({ test, entry }: RowProps<RankingEntry>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  manualEntry: { gap: 4, marginLeft: 50, marginTop: -4 },
+  underName: { gap: 4, marginLeft: 50, marginTop: -4 },
 });

@@ -13,14 +13,20 @@ export function ScoreFigures({ test, score }: { test: Test; score: Score }): Rea
   const { t, formatNet } = useLocale();
   return (
     <Row isWrapping style={styles.figures}>
-      <Figure label={t('common.correct')} value={String(score.correctCount)} color="high" />
-      <Figure label={t('common.wrong')} value={String(score.wrongCount)} color="low" />
-      <Figure label={t('common.blank')} value={String(score.blankCount)} />
-      <Figure label={t('common.net')} value={formatNet(score.netThousandths)} />
+      <Figure
+        label={t('common.correct')}
+        value={String(score.correctCount)}
+        color="high"
+        style={styles.count}
+      />
+      <Figure label={t('common.wrong')} value={String(score.wrongCount)} color="low" style={styles.count} />
+      <Figure label={t('common.blank')} value={String(score.blankCount)} style={styles.count} />
+      <Figure label={t('common.net')} value={formatNet(score.netThousandths)} style={styles.net} />
       {isWeighted(test) && (
         <Figure
           label={t('statistics.ranking.points')}
           value={formatNet(computePointsThousandths(test, score))}
+          style={styles.points}
         />
       )}
     </Row>
@@ -28,5 +34,9 @@ export function ScoreFigures({ test, score }: { test: Test; score: Score }): Rea
 }
 
 const styles = StyleSheet.create({
-  figures: { justifyContent: 'space-between', columnGap: 4, rowGap: 2 },
+  figures: { justifyContent: 'space-between', gap: 2 },
+  // The minimum widths align the figures from row to row, and still let large text wrap.
+  count: { minWidth: '21%' },
+  net: { minWidth: '21%', textAlign: 'right' },
+  points: { width: '100%', textAlign: 'right' },
 });

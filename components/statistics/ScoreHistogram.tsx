@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { getScoreTone } from '@/components/ui/ScoreDisc';
 import { Text } from '@/components/ui/Text';
-import { TONES } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import type { HistogramBin } from '@/types/statistics';
 
@@ -28,7 +26,7 @@ export function ScoreHistogram({ bins }: { bins: HistogramBin[] }): ReactElement
             count={count}
             ratio={count / totalCount}
             barRatio={count / maxCount}
-            color={TONES[getScoreTone(minScore * 100)].foreground}
+            color="accent"
           />
         ))}
       </View>

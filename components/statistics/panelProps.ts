@@ -7,6 +7,6 @@ import type { Test } from '@/types/tests';
 export interface PanelProps {
   test: Test;
   statistics: TestStatistics;
-  /** What every tab begins with. It scrolls with the content. */
+  /** Comes first, and scrolls with the content. */
   header: ReactNode;
 }

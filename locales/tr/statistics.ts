@@ -13,7 +13,7 @@ export const statistics: typeof english = {
   },
   start: {
     title: 'Sınav okunmaya hazır',
-    message: 'Formları yazdırın, doldurulan kâğıtları tarayın. Sıralama ilk kâğıtla birlikte görünür.',
+    message: 'Formları yazdırın; puanları ve istatistikleri görmek için doldurulan kâğıtları tarayın.',
     manualEntry: 'Cevapları elle gir',
     manualEntryDetail: 'Yırtık veya kayıp kâğıt için',
   },
@@ -45,8 +45,8 @@ export const statistics: typeof english = {
     cancelled: 'İptal',
     difficulty: 'Güçlük indeksi',
     discrimination: 'Ayırt edicilik',
-    sheetCount_one: '{{count}} puanlanmış kâğıt',
-    sheetCount_other: '{{count}} puanlanmış kâğıt',
+    sheetCount_one: '{{count}} kâğıt',
+    sheetCount_other: '{{count}} kâğıt',
     explanation:
       'Güçlük indeksi, doğru cevapların oranıdır. Başarılı öğrenciler soruyu daha çok biliyorsa ayırt edicilik yüksektir.',
     openKey: 'Anahtarı aç',
@@ -60,6 +60,7 @@ export const statistics: typeof english = {
     fair: 'Bilenle bilmeyeni orta düzeyde ayırıyor.',
     weak: 'Bilenle bilmeyeni pek ayırmıyor.',
     negative: 'Başarılı öğrenciler bu soruyu kaçırdı. Anahtarı kontrol edin.',
+    majorityDistractor: 'Öğrencilerin çoğu başka bir seçenekte birleşti. Anahtarı kontrol edin.',
     cancelled: 'Herkes için doğru sayılıyor.',
     tooFewSheets: 'Ayırt edicilik için en az {{minSheetCount}} kâğıt gerekir.',
     allCorrect: 'Herkes doğru cevapladığı için ayırt edici değil.',
@@ -77,7 +78,7 @@ export const statistics: typeof english = {
   },
   classRanking: {
     title: 'Genel sıralama',
-    detail: 'Sınıfın sınavlarındaki ortalamaya göre',
+    detail: 'Sınav ortalamasına göre',
     noTests: 'Sınava girmedi',
     emptyTitle: 'Henüz sıralama yok',
     emptyMessage: 'Bir sınavın kâğıtlarını taradığınızda öğrenciler ortalamalarına göre burada sıralanır.',
@@ -97,8 +98,8 @@ export const statistics: typeof english = {
     answerSheetsDetail: 'Anahtarın altında her cevap, doğru veya yanlış işaretiyle',
     answerSheetsLocked:
       'Destekçilere özel: her cevap, doğru veya yanlış işaretiyle. Küçük bir bağışla açılır.',
-    reviewTitle_one: 'İncelenecek {{count}} kayıt var. Yine de aktarılsın mı?',
-    reviewTitle_other: 'İncelenecek {{count}} kayıt var. Yine de aktarılsın mı?',
+    reviewTitle_one: 'İncelenecek {{count}} kayıt var',
+    reviewTitle_other: 'İncelenecek {{count}} kayıt var',
     reviewMessage: 'Bazı puanlar değişebilir veya eksik olabilir. Kesinleşmeyen puanlar dosyada belirtilir.',
     reviewFirst: 'Önce incele',
     share: '.xls dosyasını paylaş',

@@ -38,12 +38,16 @@ function tallyAnswers(results: ScoredResult[], questionIndex: number, optionCoun
   return tallies;
 }
 
-function sumCorrectAnswers(tallies: AnswerTally[], keyEntry: string): QuestionSums {
+function sumQuestion(tallies: AnswerTally[], keyEntry: string): QuestionSums {
   const correctTallies = tallies.filter(({ answer }) => getOutcome(answer, keyEntry) === 'correct');
+  const distractorTallies = tallies.filter(
+    ({ answer }) => OPTION_LETTERS.includes(answer) && !keyEntry.includes(answer),
+  );
   return {
     isCancelled: keyEntry === CANCELLED_KEY,
     correctCount: correctTallies.reduce((sum, { count }) => sum + count, 0),
     correctTotalSum: correctTallies.reduce((sum, { totalSum }) => sum + totalSum, 0),
+    topDistractorCount: Math.max(0, ...distractorTallies.map(({ count }) => count)),
   };
 }
 
@@ -59,7 +63,7 @@ export function analyzeGroup(
 
   const key = test.keys[group]?.slice(0, test.usedQuestionCount) ?? [];
   const tallies = key.map((_, index) => tallyAnswers(results, index, test.optionCount));
-  const questionSums = key.map((keyEntry, index) => sumCorrectAnswers(tallies[index], keyEntry));
+  const questionSums = key.map((keyEntry, index) => sumQuestion(tallies[index], keyEntry));
   return {
     group,
     sheetCount: results.length,

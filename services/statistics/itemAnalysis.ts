@@ -22,15 +22,17 @@ export interface QuestionSums {
   /** The sheets that answered the question correctly, and the sum of their totals. */
   correctCount: number;
   correctTotalSum: number;
+  /** The sheets that chose the most frequent option that the key does not accept. */
+  topDistractorCount: number;
 }
 
 /** Verdicts follow the two decimals that are shown, so that a figure never contradicts its verdict. */
-export function roundCoefficient(value: number): number {
+function roundCoefficient(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
 export function needsKeyCheck({ verdict }: Coefficient<DiscriminationVerdict>): boolean {
-  return verdict === 'negative' || verdict === 'noneCorrect';
+  return verdict === 'negative' || verdict === 'majorityDistractor' || verdict === 'noneCorrect';
 }
 
 function computeTotalVariance({ sheetCount, totalSum, squaredTotalSum }: GroupSums): number {
@@ -41,10 +43,21 @@ function computeQuestionVariance({ sheetCount }: GroupSums, { correctCount }: Qu
   return correctCount * (sheetCount - correctCount);
 }
 
-function classifyDiscrimination(value: number): DiscriminationVerdict {
+/**
+ * In one class, the sign of value alone both misses mistaken keys and flags sound ones. Under a mistaken key the
+ * true answer is a frequent distractor, so the verdict also depends on topDistractorCount.
+ */
+function classifyDiscrimination(
+  value: number,
+  { sheetCount }: GroupSums,
+  { correctCount, topDistractorCount }: QuestionSums,
+): DiscriminationVerdict {
+  if (value <= -MIN_FAIR_DISCRIMINATION || (value < 0 && topDistractorCount >= correctCount))
+    return 'negative';
+  if (topDistractorCount > sheetCount / 2 && topDistractorCount >= 2 * correctCount)
+    return 'majorityDistractor';
   if (value >= MIN_GOOD_DISCRIMINATION) return 'good';
-  if (value >= MIN_FAIR_DISCRIMINATION) return 'fair';
-  return value >= 0 ? 'weak' : 'negative';
+  return value >= MIN_FAIR_DISCRIMINATION ? 'fair' : 'weak';
 }
 
 function classifyReliability(value: number): ReliabilityVerdict {
@@ -69,7 +82,7 @@ export function computeDiscrimination(
   if (restVariance === 0) return { value: null, verdict: 'noVariance' };
 
   const value = (totalCovariance - questionVariance) / Math.sqrt(questionVariance * restVariance);
-  return { value, verdict: classifyDiscrimination(roundCoefficient(value)) };
+  return { value, verdict: classifyDiscrimination(roundCoefficient(value), group, question) };
 }
 
 /** Returns Kuder–Richardson formula 20. A cancelled question measures nothing and is left out. */
