@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSettings } from '@/hooks/useSettings';
@@ -13,8 +13,14 @@ import type { TrackedFrame } from '@/types/scan';
 
 import { MarkerBrackets } from './MarkerBrackets';
 
+/** After a slow frame, an animation's first timestamp can precede its start, and Easing.linear would extrapolate. */
+function clampProgress(progress: number): number {
+  'worklet';
+  return Math.max(0, progress);
+}
+
 /** One frame interval, so that the brackets move continuously. */
-const BRACKET_TIMING = { duration: 100, easing: Easing.linear };
+const BRACKET_TIMING = { duration: 100, easing: clampProgress };
 const GUIDE_CENTER_RATIO = 0.46;
 
 export interface FrameHandlers {

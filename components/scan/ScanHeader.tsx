@@ -16,7 +16,7 @@ interface ScanHeaderProps {
   onSwitchTest(): void;
 }
 
-/** The test pill, the count of scanned students, and the count of review items. */
+/** The test pill with the count of scanned students, and the count of review items. */
 export function ScanHeader({ testId, onSwitchTest }: ScanHeaderProps): ReactElement | null {
   const navigation = useStackNavigation();
   const { colors } = useTheme();
@@ -26,33 +26,28 @@ export function ScanHeader({ testId, onSwitchTest }: ScanHeaderProps): ReactElem
 
   const { name, classNames, scannedCount, enrolledCount, reviewItemCount } = summary;
   const counts = { scanned: scannedCount, enrolled: enrolledCount };
-  const pillStyle = [styles.pill, { backgroundColor: colors.surfaceMuted }];
   const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_SHAPE_MAX_FONT_SCALE };
   return (
     <>
       <Touchable
-        aria-label={t('scan.switchTest', { name })}
+        aria-label={`${t('scan.switchTest', { name })}, ${t('common.scannedCount', counts)}`}
         onPress={() => onSwitchTest()}
-        style={[pillStyle, styles.testPill]}
+        style={[styles.pill, styles.testPill, { backgroundColor: colors.surfaceMuted }]}
       >
         <View style={styles.titles}>
           <Text role="heading" variant="label" {...singleLine}>
             {name}
           </Text>
-          <Text variant="caption" color="textSecondary" {...singleLine}>
-            {[...classNames].sort(compareNames).join(', ')}
-          </Text>
+          <View style={styles.metadata}>
+            <Text variant="metadataStrong" color="high" {...singleLine}>
+              {t('common.scannedOfEnrolled', counts)}
+            </Text>
+            <Text variant="metadata" color="textSecondary" {...singleLine} style={styles.titles}>
+              · {[...classNames].sort(compareNames).join(', ')}
+            </Text>
+          </View>
         </View>
-        <Icon name="chevron-down" size={16} color="textSecondary" />
-      </Touchable>
-      <Touchable
-        aria-label={t('common.scannedCount', counts)}
-        onPress={() => navigation.navigate('TestStatistics', { testId })}
-        style={pillStyle}
-      >
-        <Text variant="label" color="high" {...singleLine}>
-          {t('common.scannedOfEnrolled', counts)}
-        </Text>
+        <Icon name="chevron-down" size={18} color="textSecondary" />
       </Touchable>
       {reviewItemCount > 0 && (
         <Touchable
@@ -79,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
     borderRadius: RADIUS.pill,
   },
-  testPill: { flex: 1, paddingLeft: SPACING.card },
+  testPill: { flex: 1, paddingLeft: SPACING.gutter, paddingVertical: 4 },
+  metadata: { flexDirection: 'row', gap: 4 },
   titles: { flex: 1 },
 });

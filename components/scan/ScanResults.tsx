@@ -11,7 +11,7 @@ import { type HoldHandlers, useHeldValue } from '@/hooks/useHeldValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useTheme } from '@/hooks/useTheme';
+import { DARK_THEME, ThemeProvider, useTheme } from '@/hooks/useTheme';
 import { listRecentScans } from '@/services/scan/scanQueries';
 import type { SavedCard } from '@/types/scan';
 
@@ -55,7 +55,14 @@ export function ScanResults({ testId, card: latestCard, onUndo }: ScanResultsPro
   const undo = useAction(onUndo);
   const openResult = (resultId: string): void => navigation.navigate('ResultDetail', { resultId });
 
-  if (!card) return <RecentScans scans={scans} holdHandlers={holdHandlers} onOpen={openResult} />;
+  if (!card) {
+    // Light chips would blend into the paper behind them.
+    return (
+      <ThemeProvider value={DARK_THEME}>
+        <RecentScans scans={scans} holdHandlers={holdHandlers} onOpen={openResult} />
+      </ThemeProvider>
+    );
+  }
   return (
     <SummaryCard
       summary={card}

@@ -34,7 +34,7 @@ export const scan = {
   reading: {
     title: 'Reading',
     autoRead: 'Auto-read',
-    autoReadDetail: 'Saves a steady sheet without a tap',
+    autoReadDetail: 'Saves sheets without a tap',
     autoLight: 'Auto-light',
     autoLightDetail: 'Sets the exposure for the room',
     exposure: 'Exposure',
@@ -62,7 +62,7 @@ export const scan = {
   },
   replace: {
     title: 'Replace earlier result?',
-    message: '{{name}} already has a result. It is kept, so you can bring it back.',
+    message: '{{name}} already has a result. If you replace it, it is kept but no longer counts.',
     earlier: 'Earlier',
     current: 'This sheet',
     confirm: 'Replace',
@@ -82,7 +82,7 @@ export const scan = {
   camera: {
     notAsked: {
       title: 'Grade with your camera',
-      message: 'Fourmark reads answer sheets on this phone. No picture leaves it.',
+      message: 'Fourmark reads answer sheets on this phone. Nothing is uploaded.',
       action: 'Continue',
     },
     denied: {

@@ -64,7 +64,7 @@ export const scan: typeof english = {
   },
   replace: {
     title: 'Önceki sonuç değiştirilsin mi?',
-    message: '{{name}} için zaten bir sonuç var. Önceki sonuç saklanır, geri getirebilirsiniz.',
+    message: '{{name}} için zaten bir sonuç var. Değiştirirseniz önceki sonuç saklanır ama sayılmaz.',
     earlier: 'Önceki',
     current: 'Bu kâğıt',
     confirm: 'Değiştir',
@@ -85,7 +85,7 @@ export const scan: typeof english = {
   camera: {
     notAsked: {
       title: 'Kameranızla değerlendirin',
-      message: 'Fourmark cevap kâğıtlarını bu telefonda okur. Hiçbir görüntü dışarı gönderilmez.',
+      message: 'Fourmark cevap kâğıtlarını bu telefonda okur. İnternete hiçbir şey yüklenmez.',
       action: 'Devam',
     },
     denied: {
