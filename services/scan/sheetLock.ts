@@ -9,6 +9,8 @@ export const LOCK_DURATION_MS = 600;
 const FIRST_READ_DELAY_MS = 50;
 /** Every second frame, which leaves the JS thread free for touches. */
 const READ_INTERVAL_MS = 150;
+/** A read this close to the lock's end could still be running then, and delay the final one. */
+const FINAL_READ_GAP_MS = 200;
 /** How much longer to wait for a digit or group that one read saw clearly and the others did not. */
 const LEGIBILITY_TIMEOUT_MS = 600;
 /** The allowed drift of a marker since the lock began, as a fraction of the form's diagonal. */
@@ -51,7 +53,8 @@ export function getLockProgress(lock: SheetLock, now: number): number {
 /** One read always falls on the lock's end, so that what is saved is the sheet in view then. */
 function scheduleNextRead({ startedAt }: SheetLock, now: number): number {
   const endsAt = startedAt + LOCK_DURATION_MS;
-  return now < endsAt ? Math.min(now + READ_INTERVAL_MS, endsAt) : now + READ_INTERVAL_MS;
+  const nextReadAt = now + READ_INTERVAL_MS;
+  return now < endsAt && nextReadAt > endsAt - FINAL_READ_GAP_MS ? endsAt : nextReadAt;
 }
 
 export function addRejection(lock: SheetLock, rejectionReason: RejectionReason, now: number): SheetLock {
