@@ -35,6 +35,8 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={t('common.appName')} subtitle={formatDate(toCalendarDate(new Date(clock.now())))}>
       <ListContent
+        // A new key scrolls back to the top, where the next step is.
+        key={overview.guidance?.step}
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => (isSchool(item) ? 'school' : 'class')}

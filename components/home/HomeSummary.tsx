@@ -19,7 +19,7 @@ import { Welcome } from './Welcome';
 export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElement {
   const navigation = useStackNavigation();
   const { t } = useLocale();
-  const { guidance, totals, reviewQueues, recentTests } = overview;
+  const { guidance, totals, reviewTotals, recentTests } = overview;
   return (
     <>
       {guidance?.step === 'addSchool' && <Welcome />}
@@ -43,7 +43,7 @@ export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElem
           />
         </Row>
       )}
-      {reviewQueues.length > 0 && <ReviewNotice queues={reviewQueues} />}
+      {reviewTotals.itemCount > 0 && <ReviewNotice totals={reviewTotals} />}
       {recentTests.length > 0 && (
         <View style={styles.recentTests}>
           <SectionHeader

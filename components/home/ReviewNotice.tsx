@@ -4,21 +4,27 @@ import { ActionRow } from '@/components/ui/ActionRow';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useLocale } from '@/hooks/useLocale';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import type { ReviewQueue } from '@/services/home/homeOverview';
+import { listReviewQueues, type ReviewQueue, type ReviewTotals } from '@/services/home/reviewQueues';
 
-/** Opens the only queue at once, and otherwise asks which. queues is not empty. */
-export function ReviewNotice({ queues }: { queues: ReviewQueue[] }): ReactElement {
+/** Opens the only queue at once, and otherwise asks which. */
+export function ReviewNotice({ totals }: { totals: ReviewTotals }): ReactElement {
   const navigation = useStackNavigation();
+  const { database } = useAppContext();
   const { t, formatDate } = useLocale();
-  const [isChoosing, setIsChoosing] = useState(false);
-  const totalItemCount = queues.reduce((sum, { itemCount }) => sum + itemCount, 0);
-  const hasOneQueue = queues.length === 1;
+  const [offeredQueues, setOfferedQueues] = useState<ReviewQueue[] | null>(null);
 
   function openQueue(testId: string): void {
-    setIsChoosing(false);
+    setOfferedQueues(null);
     navigation.navigate('Review', { testId });
+  }
+
+  function chooseQueue(): void {
+    const queues = listReviewQueues(database);
+    if (queues.length === 1) openQueue(queues[0].testId);
+    else setOfferedQueues(queues);
   }
 
   return (
@@ -26,14 +32,14 @@ export function ReviewNotice({ queues }: { queues: ReviewQueue[] }): ReactElemen
       <Notice
         tone="warning"
         icon="flag"
-        title={t('home.reviewTitle', { count: totalItemCount })}
-        message={hasOneQueue ? queues[0].testName : t('home.reviewInTests', { count: queues.length })}
-        action={{ onPress: () => (hasOneQueue ? openQueue(queues[0].testId) : setIsChoosing(true)) }}
+        title={t('home.reviewTitle', { count: totals.itemCount })}
+        message={t('home.reviewInTests', { count: totals.testCount })}
+        action={{ onPress: chooseQueue }}
       />
-      {isChoosing && (
-        <BottomSheet title={t('home.chooseReviewTest')} onClose={() => setIsChoosing(false)}>
+      {offeredQueues && (
+        <BottomSheet title={t('home.chooseReviewTest')} onClose={() => setOfferedQueues(null)}>
           <RowGroup>
-            {queues.map(({ testId, testName, date, itemCount }) => (
+            {offeredQueues.map(({ testId, testName, date, itemCount }) => (
               <ActionRow
                 key={testId}
                 title={testName}

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SheetDrawing } from '@/components/ui/SheetDrawing';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 
+// In a shorter window, the drawing pushes the guidance button below the tab bar.
+const MIN_HEIGHT_WITH_DRAWING = 700;
+
 export function Welcome(): ReactElement {
   const { t } = useLocale();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.welcome}>
-      <SheetDrawing icon="scan-outline" />
+      {height / fontScale >= MIN_HEIGHT_WITH_DRAWING && <SheetDrawing icon="scan-outline" />}
       <Text variant="section" isCentered>
         {t('home.welcomeTitle')}
       </Text>

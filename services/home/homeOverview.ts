@@ -1,10 +1,12 @@
 import { type ClassSummary, listClassSummaries } from '@/services/roster/classes';
 import { listSchools } from '@/services/roster/schools';
-import { selectTestSummaries, type TestSummary } from '@/services/tests/testSummaries';
+import { listTests } from '@/services/tests/listTests';
+import type { TestSummary } from '@/services/tests/testSummaries';
 import type { Database } from '@/types/database';
 import type { School } from '@/types/roster';
 
 import { getGuidance, type Guidance } from './guidance';
+import { getReviewTotals, type ReviewTotals } from './reviewQueues';
 
 const RECENT_TEST_COUNT = 2;
 
@@ -15,17 +17,10 @@ export interface SchoolSummary extends School {
   testCount: number;
 }
 
-export interface ReviewQueue {
-  testId: string;
-  testName: string;
-  date: string;
-  itemCount: number;
-}
-
 export interface HomeOverview {
   guidance: Guidance | null;
   totals: { classCount: number; studentCount: number; testCount: number };
-  reviewQueues: ReviewQueue[];
+  reviewTotals: ReviewTotals;
   recentTests: TestSummary[];
   schools: SchoolSummary[];
 }
@@ -41,18 +36,6 @@ function listSchoolSummaries(database: Database, classes: ClassSummary[]): Schoo
   }));
 }
 
-/** Newest test first. The condition on review_item_count selects the partial index results_to_review. */
-function listReviewQueues(database: Database): ReviewQueue[] {
-  return database.getAll(
-    `SELECT id AS testId, name AS testName, date, itemCount
-     FROM (
-       SELECT test_id, sum(review_item_count) AS itemCount FROM results
-       WHERE review_item_count > 0 GROUP BY test_id
-     ) JOIN tests ON tests.id = test_id
-     ORDER BY date DESC, created_at DESC`,
-  );
-}
-
 export function getHomeOverview(database: Database): HomeOverview {
   const classes = listClassSummaries(database);
   const schools = listSchoolSummaries(database, classes);
@@ -63,10 +46,8 @@ export function getHomeOverview(database: Database): HomeOverview {
       studentCount: classes.reduce((sum, { studentCount }) => sum + studentCount, 0),
       testCount: schools.reduce((sum, { testCount }) => sum + testCount, 0),
     },
-    reviewQueues: listReviewQueues(database),
-    recentTests: selectTestSummaries(database, 'ORDER BY date DESC, created_at DESC LIMIT ?', [
-      RECENT_TEST_COUNT,
-    ]),
+    reviewTotals: getReviewTotals(database),
+    recentTests: listTests(database, null, '', RECENT_TEST_COUNT).summaries,
     schools,
   };
 }

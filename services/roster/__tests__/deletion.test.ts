@@ -2,10 +2,10 @@ import { loadSampleClass, SAMPLE_READING } from '@/dev/sample/sampleData';
 import { createNodeStorage } from '@/scripts/support/createNodeStorage';
 import { saveReading } from '@/services/results/saveReading';
 import { getTest } from '@/services/tests/getTest';
+import { listTests } from '@/services/tests/listTests';
 import { createTest } from '@/services/tests/saveTest';
 
 import { createClass } from '../classes';
-import { listClassTests } from '../classTests';
 import {
   deleteClass,
   deleteSchool,
@@ -110,7 +110,7 @@ describe('a class', () => {
   test('deleteClass keeps a shared test for the other class', () => {
     deleteClass(database, classId);
 
-    expect(listClassTests(database, otherClassId)).toMatchObject([
+    expect(listTests(database, otherClassId, '', 10).summaries).toMatchObject([
       { id: sharedTestId, classNames: ['9-C'], scannedCount: 1, enrolledCount: 1 },
     ]);
   });
