@@ -83,7 +83,11 @@ export function ResultDetailScreen({ route }: ScreenProps<'ResultDetail'>): Reac
         <AnswerList
           rows={rows}
           optionCount={test.optionCount}
-          hint={t('results.answers.hint')}
+          hint={
+            result.group
+              ? `${t('results.answers.keyHint')} ${t('results.answers.hint')}`
+              : t('results.answers.hint')
+          }
           onSelect={setAnswer}
           onOpen={setOverlay}
           header={

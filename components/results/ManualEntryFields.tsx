@@ -14,7 +14,8 @@ interface ManualEntryFieldsProps {
   student: Candidate | null;
   group: Group | null;
   groups: Group[];
-  hasErrorsShown: boolean;
+  studentError?: string;
+  groupError?: string;
   onChangeStudent(): void;
   onSelectGroup(group: Group): void;
 }
@@ -23,7 +24,8 @@ export function ManualEntryFields({
   student,
   group,
   groups,
-  hasErrorsShown,
+  studentError,
+  groupError,
   onChangeStudent,
   onSelectGroup,
 }: ManualEntryFieldsProps): ReactElement {
@@ -33,7 +35,7 @@ export function ManualEntryFields({
       <Field
         label={t('results.student')}
         hint={student?.resultId ? t('results.picker.hasResult') : undefined}
-        error={hasErrorsShown && !student ? t('results.manualEntry.studentRequired') : undefined}
+        error={studentError}
       >
         <ListCard
           title={student?.name ?? t('results.chooseStudent')}
@@ -43,10 +45,7 @@ export function ManualEntryFields({
         />
       </Field>
       {groups.length > 1 && (
-        <Field
-          label={t('results.group')}
-          error={hasErrorsShown && !group ? t('results.manualEntry.groupRequired') : undefined}
-        >
+        <Field label={t('results.group')} error={groupError}>
           <Row role="radiogroup" aria-label={t('results.group')} isWrapping>
             {groups.map((choice) => (
               <Chip

@@ -13,7 +13,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { showToast } from '@/hooks/useToast';
 import { replaceAnswer } from '@/services/results/answers';
 import { listQuestionRows } from '@/services/results/questionRows';
 import { saveManualEntry } from '@/services/results/saveManualEntry';
@@ -44,13 +43,16 @@ export function ManualEntryForm({
   const [studentId, setStudentId] = useState(initialStudentId);
   const [group, setGroup] = useState(test.groups.length === 1 ? test.groups[0] : null);
   const [answers, setAnswers] = useState(BLANK_ANSWER.repeat(test.questionCount));
-  const [hasErrorsShown, setHasErrorsShown] = useState(false);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [overlay, setOverlay] = useState<Overlay>(null);
 
   const student = candidates.find((candidate) => candidate.studentId === studentId) ?? null;
   // The key stays hidden while the teacher copies the sheet.
   const rows = listQuestionRows(test, { answers, group: null, uncertainQuestions: [] });
   const answeredCount = rows.filter(({ answer }) => answer !== BLANK_ANSWER).length;
+  const studentError = areErrorsShown && !student ? t('results.manualEntry.studentRequired') : undefined;
+  const groupError = areErrorsShown && !group ? t('results.manualEntry.groupRequired') : undefined;
+  const error = studentError ?? groupError;
   const guard = useDiscardGuard(answeredCount > 0);
   const closeOverlay = (): void => setOverlay(null);
   const setAnswer = (questionNumber: number, answer: string): void =>
@@ -58,12 +60,7 @@ export function ManualEntryForm({
 
   const save = useAction((isReplacementConfirmed: boolean) => {
     if (!student || !group) {
-      setHasErrorsShown(true);
-      // The fields may be scrolled out of view.
-      showToast({
-        type: 'error',
-        title: t(`results.manualEntry.${student ? 'groupRequired' : 'studentRequired'}`),
-      });
+      setAreErrorsShown(true);
     } else if (student.resultId !== null && !isReplacementConfirmed) {
       setOverlay('replace');
     } else {
@@ -80,8 +77,9 @@ export function ManualEntryForm({
       subtitle={test.name}
       footer={
         <>
-          <Text variant="metadata" color="textSecondary" isCentered>
-            {t('results.manualEntry.answeredCount', { answeredCount, questionCount: rows.length })}
+          {/* It repeats the error, since the fields may be scrolled out of view. */}
+          <Text variant="metadata" color={error ? 'danger' : 'textSecondary'} isCentered>
+            {error ?? t('results.manualEntry.answeredCount', { answeredCount, questionCount: rows.length })}
           </Text>
           <Button
             label={t('results.manualEntry.save')}
@@ -102,7 +100,8 @@ export function ManualEntryForm({
             student={student}
             group={group}
             groups={test.groups}
-            hasErrorsShown={hasErrorsShown}
+            studentError={studentError}
+            groupError={groupError}
             onChangeStudent={() => setOverlay('student')}
             onSelectGroup={setGroup}
           />

@@ -54,9 +54,15 @@ function Figures({ score }: { score: Score }): ReactElement {
 function LargeScore({ details: { result, test } }: { details: ResultDetails }): ReactElement {
   const { t, formatScore, formatNet, formatNumber } = useLocale();
   const { score } = result;
-  const tone = score && result.status === 'active' ? getScoreTone(score.scoreHundredths) : 'neutral';
+  if (!score) {
+    return (
+      <Text variant="figure" color="textSecondary" style={styles.score}>
+        {t('common.noScore')}
+      </Text>
+    );
+  }
+  const tone = result.status === 'active' ? getScoreTone(score.scoreHundredths) : 'neutral';
   const points =
-    score &&
     isWeighted(test) &&
     t('results.points', {
       points: formatNet(computePointsThousandths(test, score)),
@@ -70,10 +76,10 @@ function LargeScore({ details: { result, test } }: { details: ResultDetails }): 
         maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
         style={styles.scoreValue}
       >
-        {score ? formatScore(score.scoreHundredths) : '–'}
+        {formatScore(score.scoreHundredths)}
       </Text>
       <Text variant="metadata" color="textSecondary">
-        {score ? t('results.outOf') : t('common.noScore')}
+        {t('results.outOf')}
       </Text>
       {!!points && <Text variant="metadataStrong">{points}</Text>}
     </View>
@@ -92,7 +98,7 @@ function StatusBadges({ result }: { result: ScanResult }): ReactElement {
 }
 
 export function ScoreCard({ details, onChangeStudent, onChangeGroup }: ScoreCardProps): ReactElement {
-  const { result, student } = details;
+  const { result, student, test } = details;
   const locale = useLocale();
   const { t, formatDateTime } = locale;
   const groupLabel = result.group && t('common.group', { group: result.group });
@@ -124,7 +130,12 @@ export function ScoreCard({ details, onChangeStudent, onChangeGroup }: ScoreCard
         <Text variant="metadata" color="textSecondary">
           {formatDateTime(result.scannedAt)}
         </Text>
-        {!!groupLabel && (
+        {!!groupLabel && test.groups.length === 1 && (
+          <Text variant="metadata" color="textSecondary">
+            {groupLabel}
+          </Text>
+        )}
+        {!!groupLabel && test.groups.length > 1 && (
           <Button
             label={groupLabel}
             accessibilityLabel={`${groupLabel}, ${t('results.changeGroup')}`}
@@ -132,6 +143,7 @@ export function ScoreCard({ details, onChangeStudent, onChangeGroup }: ScoreCard
             variant="plain"
             isCompact
             onPress={onChangeGroup}
+            style={styles.groupButton}
           />
         )}
       </Row>
@@ -146,12 +158,8 @@ const styles = StyleSheet.create({
   score: { flexShrink: 1 },
   scoreValue: { fontSize: 44, lineHeight: 50, letterSpacing: -1.2 },
   badges: { gap: 4 },
-  footer: {
-    justifyContent: 'space-between',
-    rowGap: 0,
-    marginVertical: -SPACING.small,
-    marginRight: -SPACING.small,
-  },
+  footer: { justifyContent: 'space-between' },
+  groupButton: { marginVertical: -SPACING.medium, marginRight: -SPACING.medium },
   figures: { gap: 0, paddingVertical: 10, borderRadius: 12 },
   figure: { flex: 1, alignItems: 'center' },
 });

@@ -13,6 +13,7 @@ export function GroupItem({ details, onResolve }: ItemProps): ReactElement {
   const { group: markedGroup, suggestedGroup } = result;
   return (
     <>
+      <SheetLink details={details} />
       {suggestedGroup ? (
         <ItemHeading
           title={t('results.notice.groupSuggestedTitle', { group: suggestedGroup })}
@@ -26,7 +27,6 @@ export function GroupItem({ details, onResolve }: ItemProps): ReactElement {
         result={result}
         onSelect={(group) => onResolve({ kind: 'group', resultId: result.id, group })}
       />
-      <SheetLink details={details} />
     </>
   );
 }

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
-export function ItemHeading({ title, message }: { title: string; message: string }): ReactElement {
+export function ItemHeading({ title, message }: { title: string; message?: string }): ReactElement {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="section">
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      {!!message && <Text color="textSecondary">{message}</Text>}
     </View>
   );
 }

@@ -20,9 +20,10 @@ export function QuestionItem({
   const readAnswer = result.answers[questionNumber - 1];
   return (
     <>
+      <SheetLink details={details} />
       <ItemHeading
         title={t('review.question.title', { number: questionNumber })}
-        message={t('results.answers.readAs', { answer: describeAnswer(t, readAnswer) })}
+        message={t('review.question.message', { answer: describeAnswer(t, readAnswer) })}
       />
       <QuestionPicture
         test={test}
@@ -36,7 +37,6 @@ export function QuestionItem({
         answer={readAnswer}
         onSelect={(answer) => onResolve({ kind: 'answer', resultId: result.id, questionNumber, answer })}
       />
-      <SheetLink details={details} />
     </>
   );
 }

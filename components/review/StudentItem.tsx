@@ -39,10 +39,8 @@ export function StudentItem({ details, onResolve }: ItemProps): ReactElement {
 
   return (
     <>
-      <ItemHeading
-        title={t('review.student.title')}
-        message={t('review.student.message', { number: result.rawNumber })}
-      />
+      <SheetLink details={details} />
+      <ItemHeading title={t('review.student.title')} />
       <IdentityPicture pictures={pictures} missingMessage={t('review.student.noPicture')} />
       {suggestions.length > 0 && (
         <RowGroup>
@@ -64,7 +62,6 @@ export function StudentItem({ details, onResolve }: ItemProps): ReactElement {
           onPress={() => setOverlay({ kind: 'delete' })}
         />
       </RowGroup>
-      <SheetLink details={details} />
       {overlay?.kind === 'student' && (
         <AssignStudentSheet
           details={details}

@@ -5,11 +5,11 @@ export const review = {
   skipped: 'Skipped for now',
   question: {
     title: 'What is marked in question {{number}}?',
+    message: 'Read as “{{answer}}”. Tap it to confirm, or choose another.',
     noPicture: 'There is no picture of this row. Check the paper sheet.',
   },
   student: {
     title: 'Whose sheet is this?',
-    message: 'The number was read as {{number}}.',
     picture: 'The name and the number as written on the sheet',
     noPicture: 'There is no picture of the name. Check the paper sheet.',
     search: 'Find or add a student',

@@ -7,11 +7,11 @@ export const review: typeof english = {
   skipped: 'Şimdilik atlandı',
   question: {
     title: '{{number}}. soruda hangisi işaretli?',
+    message: '“{{answer}}” olarak okundu. Dokunarak onaylayın veya başkasını seçin.',
     noPicture: 'Bu satırın görüntüsü yok. Kâğıdın kendisine bakın.',
   },
   student: {
     title: 'Bu kâğıt kimin?',
-    message: 'Numara {{number}} olarak okundu.',
     picture: 'Kâğıda yazılan ad ve numara',
     noPicture: 'Adın görüntüsü yok. Kâğıdın kendisine bakın.',
     search: 'Öğrenci ara veya ekle',

@@ -9,6 +9,8 @@ const SWAP_COST = 3;
 
 /** The largest distance that one marking mistake explains. */
 export const MAX_SIMILAR_DISTANCE = 3;
+/** Beyond two mistakes, one number is no more likely than another. */
+const UNRELATED_DISTANCE = 2 * MAX_SIMILAR_DISTANCE + 1;
 
 function compareColumns(markedNumber: string, number: string): number {
   const leadingZeroCount = number.search(/[^0]/);
@@ -35,7 +37,7 @@ function compareColumns(markedNumber: string, number: string): number {
  * wrong and swapped digits, and for a short number that starts too far left ("47???" or "47000" for 00047).
  */
 export function measureNumberDistance(rawNumber: string, number: string): number {
-  if (!/[1-9]/.test(rawNumber)) return Number.MAX_SAFE_INTEGER;
+  if (!/[1-9]/.test(rawNumber)) return UNRELATED_DISTANCE;
   let distance = compareColumns(rawNumber, number);
   let shiftedNumber = rawNumber;
   let shiftCost = SHIFT_COST;
@@ -44,5 +46,5 @@ export function measureNumberDistance(rawNumber: string, number: string): number
     shiftedNumber = `0${shiftedNumber.slice(0, -1)}`;
     distance = Math.min(distance, shiftCost + compareColumns(shiftedNumber, number));
   }
-  return distance;
+  return Math.min(distance, UNRELATED_DISTANCE);
 }

@@ -103,7 +103,7 @@ const flagsScenario: Scenario = {
     await capture('result-conflict');
     await tapText(preview, t('results.conflict.existingSheet'));
     await capture('result-assigned');
-    await preview.page.waitForTimeout(6500);
+    await preview.getByRole('button', t('common.undo')).waitFor({ state: 'hidden' });
     await capture('result-disputed');
     await scrollBy(preview, 3000);
     await capture('result-bottom');
@@ -120,7 +120,6 @@ const manualEntryScenario: Scenario = {
     await capture('manual-entry-empty');
     await preview.tap(t('results.manualEntry.save'));
     await capture('manual-entry-errors');
-    await preview.page.waitForTimeout(6500);
     await tapText(preview, t('results.chooseStudent'));
     await tapText(preview, LONG_STUDENT.name);
     await preview.tap(t('common.group', { group: 'A' }), 'radio');
