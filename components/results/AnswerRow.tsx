@@ -80,7 +80,7 @@ export function AnswerRow({ row, letters, onSelect, onOpen }: AnswerRowProps): R
           >
             {questionNumber}
           </Text>
-          <Disc {...INDICATORS[isUncertain ? 'uncertain' : (outcome ?? 'unscored')]} size={28} />
+          <Disc {...INDICATORS[isUncertain ? 'uncertain' : (outcome ?? 'unscored')]} size={26} />
         </Touchable>
         {letters.map((letter) => (
           <OptionBubble

@@ -28,5 +28,5 @@ export function IdentityPicture({ pictures, missingMessage }: IdentityPicturePro
 }
 
 const styles = StyleSheet.create({
-  picture: { maxWidth: 360 },
+  picture: { maxWidth: 300 },
 });

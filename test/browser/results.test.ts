@@ -115,7 +115,7 @@ describe('Review', () => {
     const secondStudent = SAMPLE_STUDENTS[21];
     const app = await launchApp({ seed: loadSampleClass });
     await app.pressPanelButtons('Sample sheet');
-    await app.tap('Scan');
+    await app.tap('Scan', 'tab');
     await expect(app.getByText('1 of 24')).toAppear();
     await app.pressPanelButtons('No sheet');
     await expect(app.getByText('Align form')).toAppear();
