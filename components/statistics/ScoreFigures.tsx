@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { useLocale } from '@/hooks/useLocale';
@@ -9,19 +9,19 @@ import type { Test } from '@/types/tests';
 
 import { Figure } from './Figure';
 
+// Aligns the figures from row to row. It grows with the text, so that large text wraps into two columns.
+const COLUMN_WIDTH_PERCENT = 21;
+
 export function ScoreFigures({ test, score }: { test: Test; score: Score }): ReactElement {
   const { t, formatNet } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const column = { minWidth: `${COLUMN_WIDTH_PERCENT * Math.min(fontScale, 2)}%` } as const;
   return (
     <Row isWrapping style={styles.figures}>
-      <Figure
-        label={t('common.correct')}
-        value={String(score.correctCount)}
-        color="high"
-        style={styles.count}
-      />
-      <Figure label={t('common.wrong')} value={String(score.wrongCount)} color="low" style={styles.count} />
-      <Figure label={t('common.blank')} value={String(score.blankCount)} style={styles.count} />
-      <Figure label={t('common.net')} value={formatNet(score.netThousandths)} style={styles.net} />
+      <Figure label={t('common.correct')} value={String(score.correctCount)} color="high" style={column} />
+      <Figure label={t('common.wrong')} value={String(score.wrongCount)} color="low" style={column} />
+      <Figure label={t('common.blank')} value={String(score.blankCount)} style={column} />
+      <Figure label={t('common.net')} value={formatNet(score.netThousandths)} style={[column, styles.net]} />
       {isWeighted(test) && (
         <Figure
           label={t('statistics.ranking.points')}
@@ -35,8 +35,6 @@ export function ScoreFigures({ test, score }: { test: Test; score: Score }): Rea
 
 const styles = StyleSheet.create({
   figures: { justifyContent: 'space-between', gap: 2 },
-  // The minimum widths align the figures from row to row, and still let large text wrap.
-  count: { minWidth: '21%' },
-  net: { minWidth: '21%', textAlign: 'right' },
+  net: { textAlign: 'right' },
   points: { width: '100%', textAlign: 'right' },
 });

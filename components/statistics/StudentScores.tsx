@@ -10,6 +10,7 @@ import { ScoreDisc } from '@/components/ui/ScoreDisc';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { FIXED_SHAPE_MAX_FONT_SCALE } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -39,10 +40,10 @@ function ScoreOverview({ scores }: { scores: StudentScore[] }): ReactElement | n
           </Text>
           <ScoreChart scoresHundredths={values} />
           <Row isWrapping style={styles.dates}>
-            <Text variant="metadata" color="textSecondary">
+            <Text variant="metadata" color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
               {formatDate(dates[0])}
             </Text>
-            <Text variant="metadata" color="textSecondary">
+            <Text variant="metadata" color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
               {formatDate(dates[dates.length - 1])}
             </Text>
           </Row>

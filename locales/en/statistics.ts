@@ -34,7 +34,7 @@ export const statistics = {
     median: 'Median',
     highest: 'Highest',
     lowest: 'Lowest',
-    standardDeviation: 'Std. deviation',
+    standardDeviation: 'Std. dev.',
     histogram: 'Score distribution',
   },
   frequency: {
@@ -76,7 +76,7 @@ export const statistics = {
   },
   classRanking: {
     title: 'Overall ranking',
-    detail: 'By mean score in this class’s tests',
+    detail: 'By mean test score',
     noTests: 'No tests taken',
     emptyTitle: 'No ranking yet',
     emptyMessage: 'Scan the sheets of a test, and students are ranked here by their mean score.',
