@@ -291,18 +291,18 @@ describe('the Tests tab', () => {
 
   test('loads the next page while it scrolls', async () => {
     const app = await openTestsTab({ seed: seedManyTests });
-    await app.getByText('Işık 2020').hover();
+    await app.getByRole('button', /^Işık 2020/).hover();
 
     for (
       let scrollIndex = 0;
-      scrollIndex < 50 && !(await app.getByText('Işık 2001').count());
+      scrollIndex < 50 && !(await app.getByRole('button', /^Işık 2001/).count());
       scrollIndex++
     ) {
       await app.page.mouse.wheel(0, 600);
       await app.page.waitForTimeout(100);
     }
 
-    await expect(app.getByText('Işık 2001')).toAppear();
+    await expect(app.getByRole('button', /^Işık 2001/)).toAppear();
   });
 
   test('finds a test beyond the first page without its Turkish letters', async () => {
@@ -310,15 +310,15 @@ describe('the Tests tab', () => {
 
     await app.getByRole('searchbox', 'Search tests').pressSequentially('isik 2001');
 
-    await expect(app.getByText('Işık 2001')).toAppear();
+    await expect(app.getByRole('button', /^Işık 2001/)).toAppear();
   });
 
   test('a class chip hides the tests of other classes', async () => {
     const app = await openTestsTab({ seed: seedManyTests });
-    await expect(app.getByText('Işık 2020')).toAppear();
+    await expect(app.getByRole('button', /^Işık 2020/)).toAppear();
 
     await app.tap('9-B', 'radio');
 
-    await expect(app.getByText('Işık 2020')).toDisappear();
+    await expect(app.getByRole('button', /^Işık 2020/)).toDisappear();
   });
 });
