@@ -76,11 +76,11 @@ export function KeyFooter({
             label={t('tests.saveDraft')}
             variant="secondary"
             isBusy={isBusy}
-            style={styles.fill}
+            style={styles.button}
             onPress={onSaveDraft}
           />
         )}
-        <Button label={t('common.save')} isBusy={isBusy} style={styles.fill} onPress={onSave} />
+        <Button label={t('common.save')} isBusy={isBusy} style={styles.button} onPress={onSave} />
       </Row>
     </>
   );
@@ -88,4 +88,5 @@ export function KeyFooter({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -111,5 +111,5 @@ export function TestEditor({ editedTest, classes, params }: TestEditorProps): Re
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

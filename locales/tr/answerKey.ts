@@ -2,7 +2,7 @@ import type { answerKey as english } from '@/locales/en/answerKey';
 
 export const answerKey: typeof english = {
   title: 'Cevap anahtarı',
-  hint: 'Doğru seçeneklere dokunun. Birden çok seçeneği kabul etmek ya da soruyu iptal etmek için ••• simgesini kullanın.',
+  hint: 'Birden çok doğru cevap ya da soru iptali için ••• simgesine dokunun.',
   rescoreNotice: 'Kaydettiğinizde tüm sonuçlar yeniden puanlanır.',
   progress: '{{entered}} / {{total}} girildi',
   groupProgress: '{{entered}} / {{total}}',
