@@ -1,5 +1,5 @@
 export const DOWNLOAD_TIMEOUT_MS = 15_000;
-/** A form is under 50 kB. */
+/** A form is about 50 kB. */
 export const MAX_PDF_BYTE_COUNT = 1024 * 1024;
 
 const PDF_HEADER = '%PDF-';

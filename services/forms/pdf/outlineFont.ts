@@ -18,6 +18,8 @@ import {
 
 import type { TextShape } from '@/types/forms';
 
+import { registerXObject } from './registerXObject';
+
 const REPLACEMENT_CHARACTER = '?';
 const ANCHOR_RATIOS = { start: 0, middle: 0.5, end: 1 };
 
@@ -69,7 +71,7 @@ export function createTextRenderer(fontBytes: Uint8Array, glyphResources: PDFDic
     const outline = traceGlyph(glyph);
     // A space has no outline, and a fill operator requires a path.
     const operators = outline.length > 0 ? [...outline, fill()] : [];
-    const reference = context.register(context.formXObject(operators, { BBox: [minX, minY, maxX, maxY] }));
+    const reference = registerXObject(context, operators, { BBox: [minX, minY, maxX, maxY] });
     const embeddedGlyph = {
       name: PDFName.of(`G${reference.objectNumber}`),
       advanceWidth: glyph.advanceWidth,

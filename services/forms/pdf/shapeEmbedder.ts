@@ -1,6 +1,8 @@
 import {
   appendBezierCurve,
   closePath,
+  concatTransformationMatrix,
+  drawObject,
   fill,
   fillAndStroke,
   LineCapStyle,
@@ -8,8 +10,12 @@ import {
   lineTo,
   moveTo,
   type PDFContext,
+  type PDFDict,
+  PDFName,
   type PDFOperator,
   type PDFRef,
+  popGraphicsState,
+  pushGraphicsState,
   rectangle,
   setFillingGrayscaleColor,
   setLineCap,
@@ -20,9 +26,18 @@ import {
 } from 'pdf-lib';
 
 import { SHEET_REGION_MM } from '@/services/forms/regions';
-import type { FormFonts, FormShape, Rectangle, ShapePaint, TextShape } from '@/types/forms';
+import type {
+  CircleShape,
+  FormFonts,
+  FormShape,
+  PolylineShape,
+  Rectangle,
+  RectangleShape,
+  ShapePaint,
+} from '@/types/forms';
 
 import { createTextRenderer } from './outlineFont';
+import { registerXObject } from './registerXObject';
 
 /** A quarter circle's Bézier control points lie this fraction of the radius from the enclosing corner. */
 const CONTROL_POINT_RATIO = 0.45;
@@ -52,15 +67,10 @@ function traceRoundedRectangle({ x: left, y: top, width, height }: Rectangle, ra
   ];
 }
 
-function traceShape(shape: Exclude<FormShape, TextShape>): PDFOperator[] {
+function traceShape(shape: RectangleShape | PolylineShape): PDFOperator[] {
   switch (shape.kind) {
     case 'rectangle':
       return traceRoundedRectangle(shape, shape.cornerRadius);
-    case 'circle': {
-      const { x, y, radius } = shape;
-      const bounds = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
-      return traceRoundedRectangle(bounds, radius);
-    }
     case 'polyline':
       return shape.points.map(({ x, y }, index) => (index === 0 ? moveTo(x, y) : lineTo(x, y)));
   }
@@ -79,21 +89,41 @@ function paintPath(paint: ShapePaint): PDFOperator {
   return paint.fill ? fillAndStroke() : stroke();
 }
 
+/** A form has hundreds of equal bubbles, so each distinct circle is added to xObjects once, with its paint. */
+function drawCircle(circle: CircleShape, xObjects: PDFDict): PDFOperator[] {
+  const { x, y, radius, strokeWidth = 0 } = circle;
+  const name = PDFName.of(['C', radius, strokeWidth, circle.fill, circle.stroke].join('-').replace(/#/g, ''));
+  if (!xObjects.has(name)) {
+    const bounds = { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
+    const operators = [...selectPaint(circle), ...traceRoundedRectangle(bounds, radius), paintPath(circle)];
+    const extent = radius + strokeWidth;
+    xObjects.set(
+      name,
+      registerXObject(xObjects.context, operators, { BBox: [-extent, -extent, extent, extent] }),
+    );
+  }
+  return [
+    pushGraphicsState(),
+    concatTransformationMatrix(1, 0, 0, 1, x, y),
+    drawObject(name),
+    popGraphicsState(),
+  ];
+}
+
 export function createShapeEmbedder(context: PDFContext, fonts: FormFonts): ShapeEmbedder {
-  const glyphResources = context.obj({});
-  const resources = context.register(context.obj({ XObject: glyphResources }));
+  const xObjects = context.obj({});
+  const resources = context.register(context.obj({ XObject: xObjects }));
   const textRenderers = {
-    regular: createTextRenderer(fonts.regular, glyphResources),
-    bold: createTextRenderer(fonts.bold, glyphResources),
+    regular: createTextRenderer(fonts.regular, xObjects),
+    bold: createTextRenderer(fonts.bold, xObjects),
   };
   const { x, y, width, height } = SHEET_REGION_MM;
 
-  const drawShape = (shape: FormShape): PDFOperator[] => [
-    ...selectPaint(shape),
-    ...(shape.kind === 'text'
-      ? textRenderers[shape.weight](shape)
-      : [...traceShape(shape), paintPath(shape)]),
-  ];
+  function drawShape(shape: FormShape): PDFOperator[] {
+    if (shape.kind === 'circle') return drawCircle(shape, xObjects);
+    if (shape.kind === 'text') return [...selectPaint(shape), ...textRenderers[shape.weight](shape)];
+    return [...selectPaint(shape), ...traceShape(shape), paintPath(shape)];
+  }
 
   return (shapes) => {
     const operators = [
@@ -101,7 +131,6 @@ export function createShapeEmbedder(context: PDFContext, fonts: FormFonts): Shap
       setLineJoin(LineJoinStyle.Round),
       ...shapes.flatMap(drawShape),
     ];
-    const dictionary = { BBox: [x, y, x + width, y + height], Resources: resources };
-    return context.register(context.formXObject(operators, dictionary));
+    return registerXObject(context, operators, { BBox: [x, y, x + width, y + height], Resources: resources });
   };
 }
