@@ -128,3 +128,11 @@ test('the dialog for deleting a school shows the counts', async () => {
     await expect(app.getByText(count)).toAppear();
   }
 });
+
+test('the review count opens the queue of the only test that has one', async () => {
+  const app = await launchApp({ seed: loadScannedClass });
+
+  await app.tap(/^2 items to review/);
+
+  await expect(app.getByRole('heading', 'Review')).toAppear();
+});
