@@ -7,8 +7,8 @@ const NEIGHBOR_OFFSETS = toIndexOffsets(createSquareGrid(1, 1));
 const THICKNESS_OFFSETS = toIndexOffsets(createRing(1, 4));
 /** The object is at least this dark, as a fraction of the bubble's interior. */
 const MIN_RELATIVE_DARKNESS = 0.75;
-/** Three overfilled bubbles that run into each other end sooner than this; a pen does not. */
-const MAX_MARK_REACH_MM = 16;
+/** Two overfilled bubbles that run into each other end sooner; a pen reaches this before the sheet's edge. */
+const MAX_MARK_REACH_MM = 12;
 
 /** Whether the pixel and those 1 mm from it are dark. Outlines and pencil strokes are too thin for that. */
 function isSolid(darkness: Float32Array, pixelIndex: number, threshold: number): boolean {

@@ -1,5 +1,3 @@
-import { computeMean } from '@/services/reader/quantiles';
-
 import { measureContrast, MIN_MARK_CONTRAST, type EmptyBubbleModel } from './calibrateLevels';
 import type { BubbleSample } from './sampleBubbles';
 
@@ -17,8 +15,13 @@ const DARK_PIXEL_STRENGTH = 0.45;
 /** A pixel within this many standard deviations of an empty bubble's is label or noise. */
 const NOISE_DEVIATIONS = 2;
 const MIN_TRACE_STRENGTH = 0.15;
-/** A neighbour's overfilled mark darkens the outline less than this. */
-const MIN_OUTLINE_TRACE_STRENGTH = 0.3;
+/** A ring darkens most sectors of the outline by this much; a neighbour's overfilled mark reaches only a few. */
+const MIN_RING_CONTRAST = 0.05;
+
+function isRinged({ outlineContrasts }: BubbleSample, empty: EmptyBubbleModel): boolean {
+  const darkSectors = outlineContrasts.filter((contrast, index) => contrast > empty.outlineContrasts[index] + MIN_RING_CONTRAST);
+  return darkSectors.length > outlineContrasts.length / 2;
+}
 
 /** Returns a function that measures a bubble against the sheet's empty bubbles and usual mark. */
 export function createFillMeter(
@@ -35,9 +38,6 @@ export function createFillMeter(
   );
   const pixelCount = thresholds.length;
   const minTraceContrast = Math.min(markContrast * MIN_TRACE_STRENGTH, MIN_MARK_CONTRAST);
-  const minOutlineTraceContrast =
-    computeMean(empty.outlineContrasts) +
-    Math.max(markContrast * MIN_OUTLINE_TRACE_STRENGTH, MIN_MARK_CONTRAST);
 
   return (bubble) => {
     const { interior } = bubble;
@@ -49,8 +49,7 @@ export function createFillMeter(
     return {
       darkPixelRatio: darkPixelCount / pixelCount,
       strength: contrast / markContrast,
-      hasTrace:
-        contrast >= minTraceContrast || computeMean(bubble.outlineContrasts) >= minOutlineTraceContrast,
+      hasTrace: contrast >= minTraceContrast || isRinged(bubble, empty),
     };
   };
 }

@@ -9,6 +9,11 @@ const MAX_INK_TO_PAPER_RATIO = 0.8;
 /** Smaller luminance steps are sensor noise in a dark area. */
 const MIN_EDGE_STEP = 8;
 
+/** A pixel much darker than the blob around it is a marker that a patch of desk or shadow encloses. */
+function isPartOfBlob(blob: DarkBlob | null, y: number, level: number): boolean {
+  return blob !== null && y < blob.y + blob.radius && level > blob.inkLevel / 2;
+}
+
 /**
  * Finds compact dark regions. Each is measured against the paper directly beside it, not against a
  * regional threshold, so a marker next to a shadow edge does not merge with the shadow.
@@ -17,8 +22,8 @@ export function findDarkBlobs(frame: GrayFrame): DarkBlob[] {
   const { width, height, bytesPerRow, pixels } = frame;
   const step = Math.max(2, Math.round(Math.sqrt((width * height) / GRID_SAMPLE_COUNT)));
   const blobs: DarkBlob[] = [];
-  // Per pixel column, the y down to which it belongs to a blob that is already measured.
-  const measuredUntilY = new Float64Array(width);
+  // Per pixel column, the last blob measured there.
+  const lastBlobs = new Array<DarkBlob | null>(width).fill(null);
 
   for (let y = step; y < height - step; y += step) {
     const rowStart = y * bytesPerRow;
@@ -31,12 +36,12 @@ export function findDarkBlobs(frame: GrayFrame): DarkBlob[] {
       previous = level;
       if (level > paperLevel * MAX_INK_TO_PAPER_RATIO || paperLevel - level < MIN_EDGE_STEP) continue;
       const isOnBlurredEdge = pixels[rowStart + x + step] < level * MAX_INK_TO_PAPER_RATIO;
-      if (isOnBlurredEdge || y < measuredUntilY[x]) continue;
+      if (isOnBlurredEdge || isPartOfBlob(lastBlobs[x], y, level)) continue;
 
       const blob = measureBlob(frame, x, y, paperLevel, step);
       if (!blob) continue;
       blobs.push(blob);
-      measuredUntilY.fill(blob.y + blob.radius, Math.max(0, blob.x - blob.radius), blob.x + blob.radius + 1);
+      lastBlobs.fill(blob, Math.max(0, blob.x - blob.radius), blob.x + blob.radius + 1);
     }
   }
   return blobs;

@@ -6,7 +6,7 @@ import {
 } from '@/services/forms/geometry';
 import { computeAreaScale, computeCrossProduct, computeHomography } from '@/services/reader/homography';
 
-import type { MarkerCandidate } from './selectMarkerCandidates';
+import type { MarkerCandidate } from './traceOutline';
 
 /** Four candidates in clockwise order. */
 export type Quadrilateral = [MarkerCandidate, MarkerCandidate, MarkerCandidate, MarkerCandidate];

@@ -1,29 +1,24 @@
 import { createRing, OUTSIDE_FRAME, sampleFrame } from '@/services/reader/sampling';
-import type { Point } from '@/types/forms';
 import type { GrayFrame } from '@/types/reader';
 
-import type { DarkBlob } from './measureBlob';
-
-export interface MarkerCandidate extends Point {
-  /** In square pixels. */
-  area: number;
-  /** How much darker than the paper the marker is, from 0 to 1. */
-  darkness: number;
-}
+import { BLACK_LEVEL_OFFSET, type DarkBlob } from './measureBlob';
+import { traceOutline, type MarkerCandidate } from './traceOutline';
 
 /** Two whole forms and a few drawn squares. The search over quadrilaterals grows with its fourth power. */
 const MAX_CANDIDATE_COUNT = 12;
+/** Bounds the time spent on a cluttered frame. */
+const MAX_TRACED_BLOB_COUNT = 40;
+/** A print with low toner is darker than this. */
+const MIN_MARKER_DARKNESS = 0.25;
 /** In blob radii. A marker has a clear margin there, and a key of a keyboard has its neighbours. */
 const MARGIN_PROBES = [...createRing(2.2, 7), ...createRing(3, 13)];
-/** The name box, a shadow edge or a stray stroke may cross the margin. */
+/** The name box, the title or a stray stroke may cross the margin. */
 const MAX_DARK_PROBE_RATIO = 0.35;
-const RAY_DIRECTIONS = createRing(1, 16);
-/** In blob radii: reaches the far corner of a tilted square. */
-const MAX_RAY_LENGTH = 2.2;
-const STEPS_PER_RADIUS = 10;
 
 /** Returns 1 for a clear margin, falling to 0 at MAX_DARK_PROBE_RATIO. */
-function measureIsolation(frame: GrayFrame, { x, y, radius, threshold }: DarkBlob): number {
+function measureIsolation(frame: GrayFrame, { x, y, radius, inkLevel, paperLevel }: DarkBlob): number {
+  // For black ink the harmonic mean is close to the ink, so paper in a deep shadow still counts as clear.
+  const threshold = 2 / (1 / (inkLevel + BLACK_LEVEL_OFFSET) + 1 / (paperLevel + BLACK_LEVEL_OFFSET)) - BLACK_LEVEL_OFFSET;
   let probeCount = MARGIN_PROBES.length;
   let darkProbeCount = 0;
   for (let index = 0; index < MARGIN_PROBES.length; index++) {
@@ -36,56 +31,29 @@ function measureIsolation(frame: GrayFrame, { x, y, radius, threshold }: DarkBlo
   return 1 - darkProbeCount / (probeCount * MAX_DARK_PROBE_RATIO);
 }
 
-/** Returns the offset from the blob's centre to its edge in direction. */
-function castRay(frame: GrayFrame, { x, y, radius, threshold }: DarkBlob, direction: Point): Point {
-  const step = radius / STEPS_PER_RADIUS;
-  const maxLength = radius * MAX_RAY_LENGTH;
-  let length = radius / 2;
-  while (
-    length < maxLength &&
-    sampleFrame(frame, x + direction.x * length, y + direction.y * length) < threshold
-  ) {
-    length += step;
-  }
-  length -= step / 2;
-  return { x: direction.x * length, y: direction.y * length };
-}
-
-/** Traces the blob's outline as a polygon, and returns that polygon's centroid and area. */
-function traceOutline(frame: GrayFrame, blob: DarkBlob): MarkerCandidate {
-  const outline = RAY_DIRECTIONS.map((direction) => castRay(frame, blob, direction));
-  let area = 0;
-  let momentX = 0;
-  let momentY = 0;
-  outline.forEach((vertex, index) => {
-    const next = outline[(index + 1) % outline.length];
-    const triangleArea = (vertex.x * next.y - next.x * vertex.y) / 2;
-    area += triangleArea;
-    momentX += (triangleArea * (vertex.x + next.x)) / 3;
-    momentY += (triangleArea * (vertex.y + next.y)) / 3;
-  });
-  const darkness = 1 - blob.inkLevel / blob.paperLevel;
-  return { x: blob.x + momentX / area, y: blob.y + momentY / area, area, darkness };
-}
-
 /** Size counts most, because pencil can be darker than a print with low toner. */
 function scoreBlob(frame: GrayFrame, blob: DarkBlob): number {
   const darkness = 1 - blob.inkLevel / blob.paperLevel;
-  return darkness > 0 ? blob.radius ** 2 * Math.sqrt(darkness) * measureIsolation(frame, blob) : 0;
+  if (darkness < MIN_MARKER_DARKNESS) return 0;
+  return blob.radius ** 2 * Math.sqrt(darkness) * measureIsolation(frame, blob);
 }
 
-/** Returns the blobs most likely to be corner markers: large, dark and with a clear margin. */
+function isDuplicate(blob: DarkBlob, candidates: MarkerCandidate[]): boolean {
+  const blobArea = (2 * blob.radius) ** 2;
+  return candidates.some(({ x, y, area }) => (x - blob.x) ** 2 + (y - blob.y) ** 2 < Math.min(area, blobArea));
+}
+
+/** Returns the blobs most likely to be corner markers: large, dark, closed and with a clear margin. */
 export function selectMarkerCandidates(frame: GrayFrame, blobs: DarkBlob[]): MarkerCandidate[] {
   const rankedBlobs = blobs
     .map((blob) => ({ blob, score: scoreBlob(frame, blob) }))
     .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score);
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_TRACED_BLOB_COUNT);
   const candidates: MarkerCandidate[] = [];
   for (const { blob } of rankedBlobs) {
-    const isDuplicate = candidates.some(
-      ({ x, y, area }) => (x - blob.x) ** 2 + (y - blob.y) ** 2 < Math.min(area, 4 * blob.radius ** 2),
-    );
-    if (!isDuplicate) candidates.push(traceOutline(frame, blob));
+    const candidate = isDuplicate(blob, candidates) ? null : traceOutline(frame, blob);
+    if (candidate) candidates.push(candidate);
     if (candidates.length === MAX_CANDIDATE_COUNT) break;
   }
   return candidates;
