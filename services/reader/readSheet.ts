@@ -46,7 +46,7 @@ export function readSheet(
   const samples = sampleBubbles(sheet, locatePixel, template);
   const levels = calibrateLevels(samples);
   const fields = listFields(samples);
-  const hiddenBubbles = findHiddenBubbles(sheet.darkness, fields, levels.empty);
+  const hiddenBubbles = findHiddenBubbles(sheet, fields, levels.empty);
   const hiddenFields = findHiddenFields(fields, hiddenBubbles);
   const bubbleFault =
     checkSharpness(levels.empty, conditions) ??

@@ -23,6 +23,7 @@ const MIN_PAPER_LEVEL = 20;
 /** Below these a read can succeed, but they are the likely cause when it does not. */
 const LOW_RESOLUTION = 2.2;
 const LOW_PAPER_LEVEL = 60;
+const LOW_OUTLINE_CONTRAST = 0.06;
 /** Fainter outlines cannot show which bubbles are hidden. */
 const MIN_OUTLINE_CONTRAST = 0.04;
 /** Up to this fraction of the fields is flagged. With more, another frame is quicker than a review. */
@@ -86,5 +87,6 @@ export function checkVisibility(
   const isWashedOut =
     paperLevel > conditions.paperLevel * GLARE_BRIGHTNESS_FACTOR && visibility > GLARE_OUTLINE_VISIBILITY;
   if (isWashedOut || paperLevel >= CLIPPED_LEVEL) return 'glare';
-  return findPoorCondition(conditions) ?? 'covered';
+  const isSharp = computeMean(empty.outlineContrasts) >= LOW_OUTLINE_CONTRAST;
+  return findPoorCondition(conditions) ?? (isSharp ? 'covered' : 'blurred');
 }

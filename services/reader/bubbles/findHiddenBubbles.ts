@@ -1,6 +1,7 @@
 import { BUBBLE_PITCH_MM } from '@/services/forms/geometry';
 import { computeMean, computeMedian } from '@/services/reader/quantiles';
 import { CLIPPED_LEVEL } from '@/services/reader/sampling';
+import type { Sheet } from '@/services/reader/sheet/normalizeLighting';
 import { measureDistanceMm } from '@/services/reader/sheet/sheetImage';
 
 import { measureContrast, MIN_MARK_CONTRAST, type EmptyBubbleModel } from './calibrateLevels';
@@ -10,7 +11,9 @@ import type { BubbleSample } from './sampleBubbles';
 /** Glare that leaves this much of an outline's contrast leaves enough of a mark's to flag it. */
 const MIN_OUTLINE_VISIBILITY = 0.45;
 /** A quarter of an outline with less of its contrast than this is under something. */
-const MIN_QUARTER_VISIBILITY = 0.2;
+const MIN_QUARTER_VISIBILITY = 0.25;
+/** Curl can stretch one quarter out of place, and one covered quarter leaves most of a mark in view. */
+const MAX_MISSING_QUARTER_COUNT = 1;
 /** A loss of contrast within this many times the sheet's median variation is noise. */
 const NOISE_FACTOR = 6;
 /** An exposure that erases a light mark takes the light-grey label below this darkness first. */
@@ -41,6 +44,11 @@ function computeQuarterThresholds(bubbles: BubbleSample[], empty: EmptyBubbleMod
   );
 }
 
+function countMissingQuarters({ outlineContrasts }: BubbleSample, quarterThresholds: number[]): number {
+  return listQuarters(outlineContrasts).filter((contrast, index) => contrast < quarterThresholds[index])
+    .length;
+}
+
 function listOverexposedBubbles(field: BubbleSample[]): BubbleSample[] {
   const clippedBubbles = field.filter(({ paperLevel }) => paperLevel >= CLIPPED_LEVEL);
   if (clippedBubbles.length === 0) return [];
@@ -50,7 +58,7 @@ function listOverexposedBubbles(field: BubbleSample[]): BubbleSample[] {
 
 /** Returns the bubbles in which a finger, a pen, glare or clipping could hide a mark or imitate one. */
 export function findHiddenBubbles(
-  darkness: Float32Array,
+  sheet: Sheet,
   fields: BubbleSample[][],
   empty: EmptyBubbleModel,
 ): BubbleSample[] {
@@ -62,8 +70,8 @@ export function findHiddenBubbles(
     if (measureOutlineVisibility(bubble, empty) < MIN_OUTLINE_VISIBILITY) return true;
     // Pencil spoils the fit to the outline, so only an empty bubble is checked quarter by quarter.
     return measureContrast(bubble, empty) > MIN_MARK_CONTRAST
-      ? isUnderDarkObject(darkness, bubble)
-      : listQuarters(bubble.outlineContrasts).some((contrast, index) => contrast < quarterThresholds[index]);
+      ? isUnderDarkObject(sheet, bubble)
+      : countMissingQuarters(bubble, quarterThresholds) > MAX_MISSING_QUARTER_COUNT;
   });
 }
 

@@ -1,36 +1,53 @@
+import { computeQuantile } from '@/services/reader/quantiles';
 import { createRing } from '@/services/reader/sampling';
+import type { Sheet } from '@/services/reader/sheet/normalizeLighting';
 import { createSquareGrid, measureDistanceMm, toIndexOffsets } from '@/services/reader/sheet/sheetImage';
 
 import type { BubbleSample } from './sampleBubbles';
 
 const NEIGHBOR_OFFSETS = toIndexOffsets(createSquareGrid(1, 1));
+/** An object is at least 2 mm wide. Outlines and pencil strokes are thinner. */
 const THICKNESS_OFFSETS = toIndexOffsets(createRing(1, 4));
-/** The object is at least this dark, as a fraction of the bubble's interior. */
-const MIN_RELATIVE_DARKNESS = 0.75;
+/** How far the object's shade may vary, as a fraction of its contrast in the bubble. */
+const SHADE_TOLERANCE = 0.25;
 /** Two overfilled bubbles that run into each other end sooner; a pen reaches this before the sheet's edge. */
 const MAX_MARK_REACH_MM = 12;
 
-/** Whether the pixel and those 1 mm from it are dark. Outlines and pencil strokes are too thin for that. */
-function isSolid(darkness: Float32Array, pixelIndex: number, threshold: number): boolean {
-  return (
-    darkness[pixelIndex] > threshold &&
-    THICKNESS_OFFSETS.every((offset) => darkness[pixelIndex + offset] > threshold)
-  );
-}
-
-/** Tells a pen from a pencil mark of the same grey: flood-fills the dark area and checks how far it reaches. */
-export function isUnderDarkObject(darkness: Float32Array, { center, meanDarkness }: BubbleSample): boolean {
-  const threshold = meanDarkness * MIN_RELATIVE_DARKNESS;
+/** Flood-fills the thick area in which isDark holds, and returns whether it extends further than a mark can. */
+function exceedsMarkSize(center: number, isDark: (pixelIndex: number) => boolean): boolean {
   const pending = NEIGHBOR_OFFSETS.map((offset) => center + offset);
   const visited = new Set(pending);
-  for (let pixelIndex = pending.pop(); pixelIndex !== undefined; pixelIndex = pending.pop()) {
-    if (!isSolid(darkness, pixelIndex, threshold)) continue;
+  while (pending.length > 0) {
+    const pixelIndex = pending.pop() as number;
+    if (!isDark(pixelIndex) || !THICKNESS_OFFSETS.every((offset) => isDark(pixelIndex + offset))) continue;
     if (measureDistanceMm(pixelIndex, center) > MAX_MARK_REACH_MM) return true;
-    for (const offset of NEIGHBOR_OFFSETS) {
-      if (visited.has(pixelIndex + offset)) continue;
-      visited.add(pixelIndex + offset);
-      pending.push(pixelIndex + offset);
+    for (let index = 0; index < NEIGHBOR_OFFSETS.length; index++) {
+      const neighbor = pixelIndex + NEIGHBOR_OFFSETS[index];
+      if (visited.has(neighbor)) continue;
+      visited.add(neighbor);
+      pending.push(neighbor);
     }
   }
   return false;
+}
+
+/**
+ * Tells a pen or a fingertip from a pencil mark of the same grey. An object wider than a bubble passes for
+ * shaded paper and has no darkness, so the area also grows over pixels with the same luminance as the bubble.
+ */
+export function isUnderDarkObject(
+  { darkness, rgba }: Sheet,
+  { center, meanDarkness, paperLevel }: BubbleSample,
+): boolean {
+  const minDarkness = meanDarkness * (1 - SHADE_TOLERANCE);
+  const level = computeQuantile(
+    NEIGHBOR_OFFSETS.map((offset) => rgba[(center + offset) * 4]),
+    0.25,
+  );
+  const minLevel = level - (paperLevel - level) * SHADE_TOLERANCE;
+  const maxLevel = level + (paperLevel - level) * SHADE_TOLERANCE;
+  return exceedsMarkSize(center, (pixelIndex) => {
+    const pixelLevel = rgba[pixelIndex * 4];
+    return darkness[pixelIndex] > minDarkness || (pixelLevel > minLevel && pixelLevel < maxLevel);
+  });
 }

@@ -52,6 +52,12 @@ function findTileShift(darkness: Float32Array, centers: number[]): number {
   );
 }
 
+/** Takes up to two fine steps, for the curl that remains within a tile. */
+function fitBubble(darkness: Float32Array, center: number): number {
+  const step = findBestStep(darkness, [center], FINE_STEPS);
+  return step === 0 ? center : center + step + findBestStep(darkness, [center + step], FINE_STEPS);
+}
+
 function getTileKey({ x, y }: Point): string {
   return `${Math.floor(x / TILE_SIZE_MM.width)},${Math.floor(y / TILE_SIZE_MM.height)}`;
 }
@@ -71,5 +77,5 @@ export function locateBubbles(darkness: Float32Array, locatePixel: PixelLocator,
     );
     for (const bubbleIndex of bubbleIndexes) centers[bubbleIndex] += shift;
   });
-  return centers.map((center) => center + findBestStep(darkness, [center], FINE_STEPS));
+  return centers.map((center) => fitBubble(darkness, center));
 }

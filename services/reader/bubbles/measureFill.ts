@@ -16,10 +16,14 @@ const DARK_PIXEL_STRENGTH = 0.45;
 const NOISE_DEVIATIONS = 2;
 const MIN_TRACE_STRENGTH = 0.15;
 /** A ring darkens most sectors of the outline by this much; a neighbour's overfilled mark reaches only a few. */
-const MIN_RING_CONTRAST = 0.05;
+const MIN_RING_CONTRAST = 0.04;
 
 function isRinged({ outlineContrasts }: BubbleSample, empty: EmptyBubbleModel): boolean {
-  const darkSectors = outlineContrasts.filter((contrast, index) => contrast > empty.outlineContrasts[index] + MIN_RING_CONTRAST);
+  // The first pixel is at the interior's edge, away from the label, so its deviation is the sensor's noise.
+  const minExcess = Math.max(MIN_RING_CONTRAST, empty.pixelDeviations[0]);
+  const darkSectors = outlineContrasts.filter(
+    (contrast, index) => contrast > empty.outlineContrasts[index] + minExcess,
+  );
   return darkSectors.length > outlineContrasts.length / 2;
 }
 

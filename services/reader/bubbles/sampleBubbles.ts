@@ -1,11 +1,16 @@
-import { computeMedian } from '@/services/reader/quantiles';
 import type { PixelLocator } from '@/services/reader/sheet/createPixelLocator';
 import { getPaperLevel } from '@/services/reader/sheet/estimatePaperLevels';
 import type { Sheet } from '@/services/reader/sheet/normalizeLighting';
 import { averageAt } from '@/services/reader/sheet/sheetImage';
 import type { FormTemplate } from '@/types/forms';
 
-import { INTERIOR_OFFSETS, LABEL_OFFSETS, OUTLINE_SECTOR_OFFSETS, SURROUND_OFFSETS } from './bubbleShapes';
+import {
+  INNER_SECTOR_OFFSETS,
+  INTERIOR_OFFSETS,
+  LABEL_OFFSETS,
+  OUTLINE_SECTOR_OFFSETS,
+  CORNER_OFFSETS,
+} from './bubbleShapes';
 import { locateBubbles } from './locateBubbles';
 
 /** Darkness values (0 for paper, 1 for black) in and around one bubble. */
@@ -16,7 +21,7 @@ export interface BubbleSample {
   interior: Float32Array;
   meanDarkness: number;
   labelDarkness: number;
-  /** Per sector of the outline, how much darker it is than the paper around the bubble. */
+  /** Per sector of the outline, how much darker it is than the paper beside it. */
   outlineContrasts: number[];
   /** The luminance of the paper. */
   paperLevel: number;
@@ -40,17 +45,28 @@ function gatherPixels(darkness: Float32Array, center: number, offsets: number[])
   return pixels;
 }
 
+/** Averages the middle two of the four corners, which ignores one that has a stray stroke on it. */
+function measureSurround(darkness: Float32Array, center: number): number {
+  const [a, b, c, d] = CORNER_OFFSETS.map((offsets) => averageAt(darkness, center, offsets));
+  return (a + b + c + d - Math.min(a, b, c, d) - Math.max(a, b, c, d)) / 2;
+}
+
+/** Compares with the lighter side of the outline, because a shadow's edge leaves an error in the paper level. */
+function measureOutlineContrasts(darkness: Float32Array, center: number): number[] {
+  const outside = measureSurround(darkness, center);
+  return OUTLINE_SECTOR_OFFSETS.map((offsets, sectorIndex) => {
+    const inside = averageAt(darkness, center, INNER_SECTOR_OFFSETS[sectorIndex]);
+    return averageAt(darkness, center, offsets) - (inside < outside ? inside : outside);
+  });
+}
+
 function sampleBubble({ darkness, paperLevels }: Sheet, center: number): BubbleSample {
-  // The median ignores a neighbour's mark that reaches into the surround.
-  const surroundDarkness = computeMedian(gatherPixels(darkness, center, SURROUND_OFFSETS));
   return {
     center,
     interior: gatherPixels(darkness, center, INTERIOR_OFFSETS),
     meanDarkness: averageAt(darkness, center, INTERIOR_OFFSETS),
     labelDarkness: averageAt(darkness, center, LABEL_OFFSETS),
-    outlineContrasts: OUTLINE_SECTOR_OFFSETS.map(
-      (offsets) => averageAt(darkness, center, offsets) - surroundDarkness,
-    ),
+    outlineContrasts: measureOutlineContrasts(darkness, center),
     paperLevel: getPaperLevel(paperLevels, center),
   };
 }

@@ -25,13 +25,22 @@ function measureLevels(frame: GrayFrame, { x, y, radius }: Disc, levelBefore: nu
   const near = radius / 3;
   const far = radius * PAPER_PROBE_DISTANCE;
   const inkSum =
-    sampleFrame(frame, x - near, y) + sampleFrame(frame, x + near, y) + sampleFrame(frame, x, y - near) + sampleFrame(frame, x, y + near);
+    sampleFrame(frame, x - near, y) +
+    sampleFrame(frame, x + near, y) +
+    sampleFrame(frame, x, y - near) +
+    sampleFrame(frame, x, y + near);
   const sideLevel = Math.min(sampleFrame(frame, x - far, y), sampleFrame(frame, x + far, y));
   return { x, y, radius, inkLevel: inkSum / 4, paperLevel: Math.max(levelBefore, sideLevel) };
 }
 
 /** Measures the blob that starts at pixel (x, y), where the luminance has fallen from levelBefore. */
-export function measureBlob(frame: GrayFrame, x: number, y: number, levelBefore: number, gridStep: number): DarkBlob | null {
+export function measureBlob(
+  frame: GrayFrame,
+  x: number,
+  y: number,
+  levelBefore: number,
+  gridStep: number,
+): DarkBlob | null {
   const firstThreshold = computeThreshold(frame.pixels[y * frame.bytesPerRow + x], levelBefore);
   const firstDisc = measureChords(frame, x, y, firstThreshold, gridStep);
   if (!firstDisc) return null;
@@ -39,7 +48,8 @@ export function measureBlob(frame: GrayFrame, x: number, y: number, levelBefore:
   // The first pixel and the one before it may both have been on the blurred edge.
   const blob = measureLevels(frame, firstDisc, levelBefore);
   const threshold = computeThreshold(blob.inkLevel, blob.paperLevel);
-  if (threshold < firstThreshold * MAX_THRESHOLD_ERROR && firstThreshold < threshold * MAX_THRESHOLD_ERROR) return blob;
+  if (threshold < firstThreshold * MAX_THRESHOLD_ERROR && firstThreshold < threshold * MAX_THRESHOLD_ERROR)
+    return blob;
   const disc = measureChords(frame, blob.x | 0, blob.y | 0, threshold, gridStep);
   return disc && measureLevels(frame, disc, blob.paperLevel);
 }

@@ -28,7 +28,13 @@ function countDarkStrides(
 }
 
 /** Measures the region darker than threshold at pixel (x, y). Returns null for a line, a speck or a large area. */
-export function measureChords(frame: GrayFrame, x: number, y: number, threshold: number, gridStep: number): Disc | null {
+export function measureChords(
+  frame: GrayFrame,
+  x: number,
+  y: number,
+  threshold: number,
+  gridStep: number,
+): Disc | null {
   const { pixels, bytesPerRow } = frame;
   const stride = Math.ceil(gridStep / STRIDES_PER_GRID_STEP);
   const rowStride = stride * bytesPerRow;

@@ -18,7 +18,8 @@ const MAX_DARK_PROBE_RATIO = 0.35;
 /** Returns 1 for a clear margin, falling to 0 at MAX_DARK_PROBE_RATIO. */
 function measureIsolation(frame: GrayFrame, { x, y, radius, inkLevel, paperLevel }: DarkBlob): number {
   // For black ink the harmonic mean is close to the ink, so paper in a deep shadow still counts as clear.
-  const threshold = 2 / (1 / (inkLevel + BLACK_LEVEL_OFFSET) + 1 / (paperLevel + BLACK_LEVEL_OFFSET)) - BLACK_LEVEL_OFFSET;
+  const threshold =
+    2 / (1 / (inkLevel + BLACK_LEVEL_OFFSET) + 1 / (paperLevel + BLACK_LEVEL_OFFSET)) - BLACK_LEVEL_OFFSET;
   let probeCount = MARGIN_PROBES.length;
   let darkProbeCount = 0;
   for (let index = 0; index < MARGIN_PROBES.length; index++) {
@@ -40,7 +41,9 @@ function scoreBlob(frame: GrayFrame, blob: DarkBlob): number {
 
 function isDuplicate(blob: DarkBlob, candidates: MarkerCandidate[]): boolean {
   const blobArea = (2 * blob.radius) ** 2;
-  return candidates.some(({ x, y, area }) => (x - blob.x) ** 2 + (y - blob.y) ** 2 < Math.min(area, blobArea));
+  return candidates.some(
+    ({ x, y, area }) => (x - blob.x) ** 2 + (y - blob.y) ** 2 < Math.min(area, blobArea),
+  );
 }
 
 /** Returns the blobs most likely to be corner markers: large, dark, closed and with a clear margin. */

@@ -23,8 +23,13 @@ const PAPER_QUANTILE = 0.3;
 
 function computeEdgeLevel(frame: GrayFrame, { x, y, radius, inkLevel }: DarkBlob): number {
   const distance = radius * MAX_RAY_LENGTH;
-  const levels = RAY_DIRECTIONS.map((direction) => sampleFrame(frame, x + direction.x * distance, y + direction.y * distance));
-  const paperLevel = computeQuantile(levels.filter((level) => level !== OUTSIDE_FRAME), PAPER_QUANTILE);
+  const levels = RAY_DIRECTIONS.map((direction) =>
+    sampleFrame(frame, x + direction.x * distance, y + direction.y * distance),
+  );
+  const paperLevel = computeQuantile(
+    levels.filter((level) => level !== OUTSIDE_FRAME),
+    PAPER_QUANTILE,
+  );
   return (inkLevel + paperLevel) / 2;
 }
 

@@ -2,6 +2,8 @@ import { estimatePaperLevels, PAPER_GRID_HEIGHT, PAPER_GRID_WIDTH } from './esti
 import { PIXELS_PER_MM, SHEET_HEIGHT, SHEET_WIDTH } from './sheetImage';
 
 export interface Sheet {
+  /** The warped pixels, four bytes each. */
+  rgba: Uint8Array;
   /** Per pixel, how much darker it is than the paper around it: 0 for paper, 1 for black. */
   darkness: Float32Array;
   /** Per square millimetre, the luminance of the paper. */
@@ -33,5 +35,5 @@ export function normalizeLighting(rgba: Uint8Array): Sheet {
       level = nextLevel;
     }
   }
-  return { darkness, paperLevels };
+  return { rgba, darkness, paperLevels };
 }

@@ -77,8 +77,8 @@ export function projectCorners(overrides: Partial<Scene> = {}): Corners {
 
 function getReflectance(page: Page, scene: Scene, position: Point): number {
   const { x, y } = scene.bend(position);
-  const column = Math.floor(page.origin.x + x * page.pixelsPerMm);
-  const row = Math.floor(page.origin.y + y * page.pixelsPerMm);
+  const column = (page.origin.x + x * page.pixelsPerMm) | 0;
+  const row = (page.origin.y + y * page.pixelsPerMm) | 0;
   const isOnPage = column >= 0 && row >= 0 && column < page.width && row < page.height;
   if (!isOnPage) return scene.getDeskReflectance(position);
   return INK_REFLECTANCE + ((1 - INK_REFLECTANCE) * page.pixels[row * page.bytesPerRow + column]) / 255;
