@@ -5,6 +5,10 @@ import { createSquareGrid, measureDistanceMm, toIndexOffsets } from '@/services/
 
 import type { BubbleSample } from './sampleBubbles';
 
+/** Spans the whole bubble, because the object may cover only one side of it. */
+const SEED_OFFSETS = toIndexOffsets(createSquareGrid(2, 1));
+/** The object's luminance is that of the darkest few seeds. */
+const OBJECT_LEVEL_QUANTILE = 0.15;
 const NEIGHBOR_OFFSETS = toIndexOffsets(createSquareGrid(1, 1));
 /** An object is at least 2 mm wide. Outlines and pencil strokes are thinner. */
 const THICKNESS_OFFSETS = toIndexOffsets(createRing(1, 4));
@@ -15,7 +19,7 @@ const MAX_MARK_REACH_MM = 12;
 
 /** Flood-fills the thick area in which isDark holds, and returns whether it extends further than a mark can. */
 function exceedsMarkSize(center: number, isDark: (pixelIndex: number) => boolean): boolean {
-  const pending = NEIGHBOR_OFFSETS.map((offset) => center + offset);
+  const pending = SEED_OFFSETS.map((offset) => center + offset);
   const visited = new Set(pending);
   while (pending.length > 0) {
     const pixelIndex = pending.pop() as number;
@@ -41,8 +45,8 @@ export function isUnderDarkObject(
 ): boolean {
   const minDarkness = meanDarkness * (1 - SHADE_TOLERANCE);
   const level = computeQuantile(
-    NEIGHBOR_OFFSETS.map((offset) => rgba[(center + offset) * 4]),
-    0.25,
+    SEED_OFFSETS.map((offset) => rgba[(center + offset) * 4]),
+    OBJECT_LEVEL_QUANTILE,
   );
   const minLevel = level - (paperLevel - level) * SHADE_TOLERANCE;
   const maxLevel = level + (paperLevel - level) * SHADE_TOLERANCE;
