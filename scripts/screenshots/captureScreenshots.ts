@@ -6,19 +6,21 @@ import { parseArgs } from 'node:util';
 import { openPreview, PHONE, type PreviewOptions, SMALL_PHONE } from '@/scripts/preview/openPreview';
 import { type PreviewHost, startPreviewHost } from '@/scripts/preview/startPreviewHost';
 
+import { enlargeText } from './enlargeText';
 import type { Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const TRANSITION_DURATION_MS = 350;
 
-const VARIANTS: Record<string, PreviewOptions> = {
+const VARIANTS: Record<string, PreviewOptions & { hasLargeText?: boolean }> = {
   'light-en': { theme: 'light', language: 'en', phone: PHONE },
   'dark-en': { theme: 'dark', language: 'en', phone: PHONE },
   'light-tr': { theme: 'light', language: 'tr', phone: PHONE },
   'dark-tr': { theme: 'dark', language: 'tr', phone: PHONE },
   'small-light-en': { theme: 'light', language: 'en', phone: SMALL_PHONE },
   'small-light-tr': { theme: 'light', language: 'tr', phone: SMALL_PHONE },
+  'large-text-en': { theme: 'light', language: 'en', phone: PHONE, hasLargeText: true },
 };
 
 async function captureScenario(host: PreviewHost, scenario: Scenario, variantName: string): Promise<void> {
@@ -30,6 +32,10 @@ async function captureScenario(host: PreviewHost, scenario: Scenario, variantNam
   const preview = await openPreview(host, { ...scenario, ...variant });
   const capture = async (name: string): Promise<void> => {
     await preview.page.waitForTimeout(TRANSITION_DURATION_MS);
+    if (variant.hasLargeText) {
+      await enlargeText(preview.page);
+      await preview.page.waitForTimeout(TRANSITION_DURATION_MS);
+    }
     await preview.page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}-${variantName}.png`),
       style: '[data-testid="dev-panel-handle"] { display: none } * { outline: none !important }',
