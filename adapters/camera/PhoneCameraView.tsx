@@ -30,7 +30,8 @@ export function PhoneCameraView({
 }: CameraViewProps): ReactElement | null {
   const device = useCameraDevice('back');
   const cameraRef = useRef<CameraRef>(null);
-  const [isStarted, setIsStarted] = useState(false);
+  /** 0 while the camera is stopped. The end of an interruption counts as a start. */
+  const [startCount, setStartCount] = useState(0);
   const frameOutput = useLuminanceOutput(({ mapToCamera, ...frame }) => {
     // A frame can be in flight when the screen is left.
     if (!isActive || !cameraRef.current) return;
@@ -41,16 +42,17 @@ export function PhoneCameraView({
   });
 
   // A stop resets both settings, so they are applied after each start.
+  const isStarted = startCount > 0;
   const exposureBias = isStarted && device?.supportsExposureBias ? convertExposure(exposureEv, device) : null;
   const canSetTorch = isStarted && device?.hasTorch;
   useEffect(() => {
     if (exposureBias === null) return;
     cameraRef.current?.controller?.setExposureBias(exposureBias).catch(ignoreCancelledRequest);
-  }, [exposureBias]);
+  }, [exposureBias, startCount]);
   useEffect(() => {
     if (!canSetTorch) return;
     cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(ignoreCancelledRequest);
-  }, [canSetTorch, isTorchOn]);
+  }, [canSetTorch, isTorchOn, startCount]);
 
   if (!device) return null;
   return (
@@ -62,10 +64,9 @@ export function PhoneCameraView({
       // The reader accepts any rotation, and the accelerometer is erratic on a phone that is held flat.
       orientationSource="interface"
       resizeMode="cover"
-      onStarted={() => setIsStarted(true)}
-      onStopped={() => setIsStarted(false)}
-      onInterruptionStarted={() => setIsStarted(false)}
-      onInterruptionEnded={() => setIsStarted(true)}
+      onStarted={() => setStartCount((count) => count + 1)}
+      onStopped={() => setStartCount(0)}
+      onInterruptionEnded={() => setStartCount((count) => count + 1)}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

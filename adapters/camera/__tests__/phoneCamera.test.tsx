@@ -226,10 +226,13 @@ describe('the view', () => {
     expect(setExposureBias.mock.calls).toEqual([[expected[Platform.OS]]]);
   });
 
-  test('turns the torch on again after a restart', async () => {
+  test.each([
+    ['a restart', ['onStarted', 'onStopped', 'onStarted']],
+    ['an interruption', ['onStarted', 'onInterruptionEnded']],
+  ])('turns the torch on again after %s', async (_description, callbackNames) => {
     const { setTorchMode } = renderView({ isTorchOn: true });
 
-    for (const callbackName of ['onStarted', 'onStopped', 'onStarted']) await emitEvent(callbackName);
+    for (const callbackName of callbackNames) await emitEvent(callbackName);
 
     expect(setTorchMode.mock.calls).toEqual([['on'], ['on']]);
   });
