@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { type Locale, useLocale } from '@/hooks/useLocale';
 import { findSuccessor } from '@/services/results/activateResult';
+import { isDuplicateOf } from '@/services/results/duplicateResults';
 import type { ResultEdit } from '@/services/results/editResult';
 import type { ResultDetails } from '@/services/results/resultDetails';
 
@@ -14,12 +15,12 @@ interface DeleteResultDialogProps {
   onClose(): void;
 }
 
-function describeConsequence(locale: Locale, { result, student, otherResults }: ResultDetails): string {
+function describeConsequence(locale: Locale, { result, test, student, otherResults }: ResultDetails): string {
   const { t } = locale;
   if (!student) return t('results.delete.unassigned');
   const { name } = student;
   if (result.status !== 'active') return t('results.delete.inactive', { name });
-  const successor = findSuccessor(otherResults);
+  const successor = findSuccessor(otherResults.filter((other) => !isDuplicateOf(test, result, other)));
   if (!successor) return t('results.delete.onlyResult', { name });
   return t('results.delete.successor', {
     name,

@@ -74,7 +74,9 @@ export function activateResult(
 export function findSuccessor(remainingResults: ScanResult[]): ScanResult | undefined {
   return (
     remainingResults.find(({ status }) => status === 'active') ??
-    remainingResults.filter(({ status }) => status === 'disputed').pop()
+    remainingResults.filter(({ status }) => status === 'disputed').pop() ??
+    // A superseded result can differ in the rows that a longer usedQuestionCount has added.
+    remainingResults.at(-1)
   );
 }
 

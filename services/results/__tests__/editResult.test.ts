@@ -177,6 +177,16 @@ describe('delete and keep', () => {
     expect(fixture.getStatuses(...resultIds)).toEqual(['active', undefined]);
   });
 
+  test('delete activates a superseded sheet that differs since usedQuestionCount grew', () => {
+    fixture.changeTest({ usedQuestionCount: 12 });
+    const resultIds = [fixture.scan(), fixture.scan({ answers: SAMPLE_KEY })];
+    fixture.changeTest({ usedQuestionCount: 20 });
+
+    fixture.edit(resultIds[1], { kind: 'delete' });
+
+    expect(fixture.getStatuses(...resultIds)).toEqual(['active', undefined]);
+  });
+
   test('keep deletes discardedResultId and leaves a third sheet disputed', () => {
     const resultIds = [
       fixture.scan(),
