@@ -65,7 +65,7 @@ test('a refused file is named with its cause, and released', async () => {
 
   await pressWhenEnabled(/Restore from a backup/);
 
-  expect(await screen.findByText('This backup is incomplete')).toBeOnTheScreen();
+  expect(await screen.findByText('This file is incomplete')).toBeOnTheScreen();
   expect(file.release).toHaveBeenCalledTimes(1);
 });
 
@@ -105,7 +105,7 @@ test('a backup on a full disk says so and records no date', async () => {
   await pressWhenEnabled('Back up now');
 
   expect(await screen.findByText('Not enough free space')).toBeOnTheScreen();
-  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  expect(screen.getByText('None yet')).toBeOnTheScreen();
 });
 
 test('data with too many pictures can be backed up without them', async () => {

@@ -1,7 +1,7 @@
 export const backup = {
   title: 'Backup and restore',
   lastBackup: 'Last backup',
-  noBackup: 'No backup yet',
+  noBackup: 'None yet',
   explanation:
     'Your work is only on this phone. A backup is one file with your classes, tests, results, pictures and settings.',
   backUp: 'Back up now',
@@ -9,7 +9,7 @@ export const backup = {
   nothingToBackUpDetail: 'Coming from another phone? Choose your backup file to bring everything over.',
   chooseFile: 'Choose a backup file',
   restoreTitle: 'Restore from a backup',
-  restoreDetail: 'You see what it holds before anything changes',
+  restoreDetail: 'You get a preview first',
   contents: 'On this phone',
   privacy:
     'The file holds students’ names and scores and has no password. Keep it somewhere private, outside this phone.',
@@ -43,8 +43,7 @@ export const backup = {
   outcomes: {
     shared: {
       title: 'Backup file created',
-      message:
-        'It protects you once it is saved outside this phone. If you closed the share sheet, back up again.',
+      message: 'It protects you only once it is saved outside this phone, as in your cloud drive.',
     },
     restored: { title: 'Backup restored', message: 'Your classes, tests, results and settings are back.' },
     cancelled: { title: 'Cancelled', message: 'Nothing was changed.' },
@@ -66,12 +65,12 @@ export const backup = {
       message: 'Choose a file whose name starts with Fourmark-backup and ends in .zip. Nothing was changed.',
     },
     truncated: {
-      title: 'This backup is incomplete',
-      message: 'The end of the file is missing. Download or copy it again. Nothing was changed.',
+      title: 'This file is incomplete',
+      message: 'The end of the backup is missing. Download or copy it again. Nothing was changed.',
     },
     damaged: {
-      title: 'This backup is damaged',
-      message: 'Part of the file is corrupted or was edited. Try another copy. Nothing was changed.',
+      title: 'This file is damaged',
+      message: 'Part of the backup is corrupted or was edited. Try another copy. Nothing was changed.',
     },
     oversized: {
       title: 'This file is too large',

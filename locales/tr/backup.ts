@@ -1,9 +1,9 @@
 import type { backup as english } from '@/locales/en/backup';
 
 export const backup: typeof english = {
-  title: 'Yedekleme ve geri yükleme',
+  title: 'Yedekleme',
   lastBackup: 'Son yedek',
-  noBackup: 'Henüz yedek alınmadı',
+  noBackup: 'Henüz alınmadı',
   explanation:
     'Çalışmalarınız yalnızca bu telefonda. Yedek; sınıflarınızı, sınavlarınızı, sonuçları, görüntüleri ve ayarları içeren tek bir dosyadır.',
   backUp: 'Şimdi yedekle',
@@ -11,7 +11,7 @@ export const backup: typeof english = {
   nothingToBackUpDetail: 'Başka bir telefondan mı geliyorsunuz? Her şeyi taşımak için yedek dosyanızı seçin.',
   chooseFile: 'Yedek dosyası seç',
   restoreTitle: 'Yedekten geri yükle',
-  restoreDetail: 'Bir şey değişmeden önce içeriğini görürsünüz',
+  restoreDetail: 'Önce içeriğini görürsünüz',
   contents: 'Bu telefonda',
   privacy:
     'Dosyada öğrenci adları ve puanları bulunur; parolası yoktur. Bu telefonun dışında, size özel bir yerde saklayın.',
@@ -37,16 +37,15 @@ export const backup: typeof english = {
     current: 'Şu an',
     restored: 'Yedek',
     comparison: '{{label}}: şu an {{current}}, yedekte {{restored}}',
-    warningTitle: 'Bu telefondaki her şeyin yerini alır',
+    warningTitle: 'Şu anki verileriniz silinecek',
     warning: 'Şu anki sınıflarınız, sınavlarınız, sonuçlar ve ayarlar silinir. Bu işlem geri alınamaz.',
-    replace: 'Verilerimi değiştir',
+    replace: 'Sil ve geri yükle',
     restore: 'Geri yükle',
   },
   outcomes: {
     shared: {
       title: 'Yedek dosyası oluşturuldu',
-      message:
-        'Dosya, bu telefonun dışına kaydedildiğinde sizi korur. Paylaşımı kapattıysanız yeniden yedekleyin.',
+      message: 'Dosya ancak bu telefonun dışına, örneğin bulut sürücünüze kaydedildiğinde sizi korur.',
     },
     restored: {
       title: 'Yedek geri yüklendi',
@@ -71,13 +70,13 @@ export const backup: typeof english = {
       message: 'Adı Fourmark-backup ile başlayan ve .zip ile biten bir dosya seçin. Hiçbir şey değişmedi.',
     },
     truncated: {
-      title: 'Bu yedek eksik',
-      message: 'Dosyanın sonu eksik. Dosyayı yeniden indirin veya kopyalayın. Hiçbir şey değişmedi.',
+      title: 'Bu dosya eksik',
+      message: 'Yedeğin sonu eksik. Dosyayı yeniden indirin veya kopyalayın. Hiçbir şey değişmedi.',
     },
     damaged: {
-      title: 'Bu yedek bozuk',
+      title: 'Bu dosya bozuk',
       message:
-        'Dosyanın bir bölümü bozulmuş veya değiştirilmiş. Başka bir kopyayı deneyin. Hiçbir şey değişmedi.',
+        'Yedeğin bir bölümü bozulmuş veya değiştirilmiş. Başka bir kopyayı deneyin. Hiçbir şey değişmedi.',
     },
     oversized: {
       title: 'Bu dosya çok büyük',

@@ -11,7 +11,5 @@ export function parseJson(text: string, sourceName: string): unknown {
 }
 
 export function parseJsonBytes(bytes: Uint8Array, sourceName: string): unknown {
-  // The phone's TextDecoder is a slow polyfill, and only entries with names need it.
-  const latin1Text = strFromU8(bytes, true);
-  return parseJson(/[\x80-\xff]/.test(latin1Text) ? strFromU8(bytes) : latin1Text, sourceName);
+  return parseJson(strFromU8(bytes), sourceName);
 }

@@ -1,6 +1,8 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { assertWithinLimit } from '@/services/backup/limits';
+
+import { computeCrc32 } from './computeCrc32';
 
 export interface ZipWriter {
   addEntry(name: string, bytes: Uint8Array): void;
@@ -22,10 +24,16 @@ export function createZipWriter(append: (chunk: Uint8Array) => void): ZipWriter 
   return {
     addEntry(name, bytes) {
       assertWithinLimit('entryByteCount', bytes.length);
-      const entry = new ZipPassThrough(name);
-      entry.mtime = ENTRY_TIME;
+      const entry: ZipInputFile = {
+        filename: name,
+        size: bytes.length,
+        crc: computeCrc32(bytes),
+        compression: 0,
+        mtime: ENTRY_TIME,
+      };
+      // add sets ondata, through which an entry hands over its content.
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
     },
     finish: () => zip.end(),
   };

@@ -1,10 +1,12 @@
 // Reads a zip file through its central directory (PKWARE APPNOTE, section 4.3). fflate's streaming reader does not
 // fit: it verifies no checksum, and ends a stored entry at the first bytes that look like a signature.
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import { BackupError } from '@/services/backup/errors';
 import { assertWithinLimit } from '@/services/backup/limits';
 import type { PickedFile } from '@/types/files';
+
+import { computeCrc32 } from './computeCrc32';
 
 const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
@@ -85,14 +87,6 @@ function inflateEntry(entry: ZipEntry, compressedBytes: Uint8Array): Uint8Array 
   }
 }
 
-// fflate exposes its CRC-32 only through an entry that is being written.
-function computeChecksum(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc;
-}
-
 /** Resolves to the entry's content once its length and its checksum are verified. */
 export async function readZipEntry(file: PickedFile, entry: ZipEntry): Promise<Uint8Array> {
   const header = createView(await readRange(file, entry.headerOffset, LOCAL_HEADER.byteCount));
@@ -102,7 +96,7 @@ export async function readZipEntry(file: PickedFile, entry: ZipEntry): Promise<U
   const headerByteCount = LOCAL_HEADER.byteCount + header.getUint16(26, true) + header.getUint16(28, true);
   const storedBytes = await readRange(file, entry.headerOffset + headerByteCount, entry.compressedByteCount);
   const bytes = entry.isStored ? storedBytes : inflateEntry(entry, storedBytes);
-  if (bytes.length !== entry.byteCount || computeChecksum(bytes) !== entry.checksum) {
+  if (bytes.length !== entry.byteCount || computeCrc32(bytes) !== entry.checksum) {
     throw new BackupError('damaged', `${entry.name} does not match its length and checksum`);
   }
   return bytes;
