@@ -6,6 +6,9 @@ import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { commitOrRollBack } from './transaction';
 
+// Ids are random, so a delete or a restore touches index pages all over the file. The default is 2,000.
+const MAX_CACHE_KIB = 32_000;
+
 /** onDamage is called whenever a statement meets a damaged file, whether or not its caller catches the error. */
 export function openDatabase(
   driverConnection: SqlConnection,
@@ -17,6 +20,7 @@ export function openDatabase(
     return error;
   });
   migrateDatabase(connection, MIGRATIONS);
+  connection.execute(`PRAGMA cache_size = -${MAX_CACHE_KIB}`);
 
   const listeners = new Set<() => void>();
   let revision = 0;
