@@ -153,6 +153,12 @@ describe('filePicker', () => {
     expect(await filePicker.pickFile()).toBeNull();
   });
 
+  test('a copy that does not fit rejects with StorageFullError', async () => {
+    getDocumentAsync.mockRejectedValue(new Error('write failed: ENOSPC (No space left on device)'));
+
+    await expect(filePicker.pickFile()).rejects.toThrow(StorageFullError);
+  });
+
   test('byteCount comes from the copy, since a provider may report no size', async () => {
     expect(await pickCopy()).toMatchObject({ name: 'Yedeğim 2.zip', byteCount: 4 });
   });

@@ -3,6 +3,8 @@ import { File, FileMode } from 'expo-file-system';
 
 import type { FilePicker } from '@/types/files';
 
+import { translateWriteError } from './translateWriteError';
+
 function readRange(file: File, offset: number, byteCount: number): Uint8Array {
   const availableByteCount = Math.min(byteCount, file.size - offset);
   if (availableByteCount <= 0) return new Uint8Array();
@@ -18,7 +20,11 @@ function readRange(file: File, offset: number, byteCount: number): Uint8Array {
 export const filePicker: FilePicker = {
   async pickFile() {
     // Android reports several MIME types for one format, so callers judge a file by its content.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }).catch(
+      (error: unknown) => {
+        throw translateWriteError(error);
+      },
+    );
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
