@@ -29,8 +29,6 @@ async function pressText(text) {
   await userEvent.press((await screen.findAllByText(text)).at(-1));
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('Result detail', () => {
   test('acceptance 7: shows net 11 and score 55.00 for 12 correct, 4 wrong and 4 blank', async () => {
     await openTest([{}]);
@@ -89,8 +87,6 @@ describe('Result detail', () => {
 test('a double tap in Review resolves one item', async () => {
   const { listResults } = await openTest([{ uncertainQuestions: [1, 2] }]);
   await pressText('2 to review');
-  // The second tap must arrive within the double-tap interval, however slow the machine is.
-  jest.useFakeTimers();
 
   await act(async () => fireEvent.press(screen.getByText('Blank')));
   await act(async () => fireEvent.press(screen.getByText('Blank')));
