@@ -1,7 +1,7 @@
 // The request and the replies of submitFeedback. The app and the Cloud Function both import this file.
 import { z } from 'zod';
 
-export const MIN_FEEDBACK_LENGTH = 10;
+const MIN_FEEDBACK_LENGTH = 10;
 export const MAX_FEEDBACK_LENGTH = 2000;
 export const FEEDBACK_CATEGORIES = ['bug', 'idea', 'other'] as const;
 

@@ -1,6 +1,8 @@
+import { requestWithTimeout } from '@/services/requestWithTimeout';
+
 import { type FeedbackPayload, successReplySchema, validationReplySchema } from './feedbackSchema';
 
-export const FEEDBACK_TIMEOUT_MS = 10_000;
+const FEEDBACK_TIMEOUT_MS = 10_000;
 const VALIDATION_STATUSES = [400, 413];
 
 export type FeedbackOutcome =
@@ -26,21 +28,19 @@ export async function postFeedback(
   url: string,
   { id, message, category, createdAt }: FeedbackPayload,
 ): Promise<FeedbackOutcome> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), FEEDBACK_TIMEOUT_MS);
   try {
-    const response = await fetchFunction(url, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      // The server refuses unknown fields, and the caller's object may have more than these.
-      body: JSON.stringify({ id, message, category, createdAt }),
-      signal: controller.signal,
+    return await requestWithTimeout(FEEDBACK_TIMEOUT_MS, async (signal) => {
+      const response = await fetchFunction(url, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        // The server refuses unknown fields, and the caller's object may have more than these.
+        body: JSON.stringify({ id, message, category, createdAt }),
+        signal,
+      });
+      return classifyReply(response.status, await response.json());
     });
-    return classifyReply(response.status, await response.json());
   } catch {
     // A network failure, the timeout, or a body that is not JSON.
     return { status: 'retry' };
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -1,4 +1,6 @@
-export const DOWNLOAD_TIMEOUT_MS = 15_000;
+import { requestWithTimeout } from '@/services/requestWithTimeout';
+
+const DOWNLOAD_TIMEOUT_MS = 15_000;
 /** A form is about 50 kB. */
 export const MAX_PDF_BYTE_COUNT = 1024 * 1024;
 
@@ -52,21 +54,11 @@ export async function downloadPdf(
   onProgress: ProgressListener,
   timeoutMs = DOWNLOAD_TIMEOUT_MS,
 ): Promise<Uint8Array> {
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  // An abort is not enough: expo/fetch never settles a read if the connection failed before streaming began.
-  const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error(`timeoutMs ${timeoutMs} elapsed`)), timeoutMs);
-  });
   try {
-    const download = fetchFunction(url, { signal: controller.signal, credentials: 'omit' }).then((response) =>
-      readPdf(response, onProgress),
+    return await requestWithTimeout(timeoutMs, async (signal) =>
+      readPdf(await fetchFunction(url, { signal, credentials: 'omit' }), onProgress),
     );
-    return await Promise.race([download, timeout]);
   } catch (error) {
-    controller.abort();
     throw new DownloadError(`GET ${url} failed: ${String(error)}`, { cause: error });
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -67,7 +67,8 @@ describe('postFeedback', () => {
 
   it.each([
     ['headers', (_, { signal }) => rejectOnAbort(signal)],
-    ['body', async (_, { signal }) => ({ status: 200, json: () => rejectOnAbort(signal) })],
+    // On Android, json() stays pending after an abort or a lost connection.
+    ['body', async () => ({ status: 200, json: () => new Promise(() => {}) })],
   ])('returns retry after 10 s without the response %s', async (_, fetchFunction) => {
     jest.useFakeTimers();
     const onOutcome = jest.fn();
