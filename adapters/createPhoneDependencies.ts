@@ -16,8 +16,8 @@ import { filePicker } from './files/filePicker';
 import { loadFormFonts } from './loadFormFonts';
 import { createNetwork } from './createNetwork';
 import { PhoneDatePicker } from './PhoneDatePicker';
+import { createPrinter } from './printing/createPrinter';
 import { PhonePdfView } from './printing/PhonePdfView';
-import { printer } from './printing/printer';
 import { unconnectedBilling } from './unconnectedBilling';
 
 export function createPhoneDependencies(): Dependencies {
@@ -43,7 +43,7 @@ export function createPhoneDependencies(): Dependencies {
     mediaStore: documentMediaStore,
     network: createNetwork(),
     PdfView: PhonePdfView,
-    printer,
+    printer: createPrinter(),
     readCues: createReadCues(),
     skia: Skia,
   };
