@@ -12,9 +12,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { listTestedClasses, listTests, TEST_PAGE_SIZE } from '@/services/tests/listTests';
+import { listTestedClasses, listTestIds } from '@/services/tests/listTests';
 
-const NO_FILTER = { classId: null as string | null, searchText: '', limit: TEST_PAGE_SIZE };
+const NO_FILTER = { classId: null as string | null, searchText: '' };
 
 export function TestsScreen(): ReactElement {
   const navigation = useStackNavigation();
@@ -23,7 +23,7 @@ export function TestsScreen(): ReactElement {
   const classes = useQuery(listTestedClasses);
   // The chosen class has no chip once it or its last test is deleted.
   const classId = classes.find(({ id }) => id === filter.classId)?.id ?? null;
-  const { summaries, hasMore } = useQuery(listTests, classId, filter.searchText, filter.limit);
+  const testIds = useQuery(listTestIds, classId, filter.searchText);
 
   if (classes.length === 0) {
     return (
@@ -49,23 +49,21 @@ export function TestsScreen(): ReactElement {
       }
     >
       <ListContent
-        data={summaries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TestCard summary={item} />}
-        onEndReachedThreshold={1}
-        onEndReached={() => hasMore && setFilter({ ...filter, limit: filter.limit + TEST_PAGE_SIZE })}
+        data={testIds}
+        keyExtractor={(testId) => testId}
+        renderItem={({ item }) => <TestCard testId={item} />}
         header={
           <>
             <SearchField
               placeholder={t('tests.search')}
               value={filter.searchText}
-              onChangeText={(searchText) => setFilter({ classId, searchText, limit: TEST_PAGE_SIZE })}
+              onChangeText={(searchText) => setFilter({ classId, searchText })}
             />
             {classes.length > 1 && (
               <TestedClassFilter
                 classes={classes}
                 selectedClassId={classId}
-                onSelect={(id) => setFilter({ ...filter, classId: id, limit: TEST_PAGE_SIZE })}
+                onSelect={(id) => setFilter({ ...filter, classId: id })}
               />
             )}
           </>

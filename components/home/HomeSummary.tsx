@@ -19,7 +19,7 @@ import { Welcome } from './Welcome';
 export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElement {
   const navigation = useStackNavigation();
   const { t } = useLocale();
-  const { guidance, totals, reviewTotals, recentTests } = overview;
+  const { guidance, totals, reviewTotals, recentTestIds } = overview;
   return (
     <>
       {guidance?.step === 'addSchool' && <Welcome />}
@@ -44,7 +44,7 @@ export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElem
         </Row>
       )}
       {reviewTotals.itemCount > 0 && <ReviewNotice totals={reviewTotals} />}
-      {recentTests.length > 0 && (
+      {recentTestIds.length > 0 && (
         <View style={styles.recentTests}>
           <SectionHeader
             title={t('home.recentTests')}
@@ -58,8 +58,8 @@ export function HomeSummary({ overview }: { overview: HomeOverview }): ReactElem
               />
             }
           />
-          {recentTests.map((summary) => (
-            <TestCard key={summary.id} summary={summary} />
+          {recentTestIds.map((testId) => (
+            <TestCard key={testId} testId={testId} />
           ))}
         </View>
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { TestCard } from '@/components/tests/TestCard';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -8,20 +8,19 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { listTests, TEST_PAGE_SIZE } from '@/services/tests/listTests';
+import { listTestIds } from '@/services/tests/listTests';
 
 export function ClassTestList({ classId }: { classId: string }): ReactElement {
   const navigation = useStackNavigation();
   const { t } = useLocale();
-  const [limit, setLimit] = useState(TEST_PAGE_SIZE);
-  const { summaries, hasMore } = useQuery(listTests, classId, '', limit);
+  const testIds = useQuery(listTestIds, classId, '');
   const createButton: ButtonProps = {
     label: t('roster.class.createTest'),
     icon: 'add-circle-outline',
     onPress: () => navigation.navigate('TestEdit', { classId }),
   };
 
-  if (summaries.length === 0) {
+  if (testIds.length === 0) {
     return (
       <ScrollContent>
         <EmptyState
@@ -36,10 +35,9 @@ export function ClassTestList({ classId }: { classId: string }): ReactElement {
 
   return (
     <ListContent
-      data={summaries}
-      onEndReached={() => hasMore && setLimit(limit + TEST_PAGE_SIZE)}
-      keyExtractor={(summary) => summary.id}
-      renderItem={({ item }) => <TestCard summary={item} />}
+      data={testIds}
+      keyExtractor={(testId) => testId}
+      renderItem={({ item }) => <TestCard testId={item} />}
       header={<Button {...createButton} variant="secondary" isCompact />}
     />
   );

@@ -9,14 +9,18 @@ import { Row } from '@/components/ui/Row';
 import { ScoreDisc } from '@/components/ui/ScoreDisc';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import type { TestSummary } from '@/services/tests/testSummaries';
+import { getTestSummary } from '@/services/tests/testSummaries';
 
 /** Opens the test's statistics, or the answer key of a draft. */
-export function TestCard({ summary }: { summary: TestSummary }): ReactElement {
+export function TestCard({ testId }: { testId: string }): ReactElement | null {
   const navigation = useStackNavigation();
   const { t, formatDate, compareNames } = useLocale();
-  const { id: testId, scannedCount, enrolledCount, meanScoreHundredths, reviewItemCount } = summary;
+  const summary = useQuery(getTestSummary, testId);
+  if (!summary) return null;
+
+  const { scannedCount, enrolledCount, meanScoreHundredths, reviewItemCount } = summary;
   const isDraft = summary.state === 'draft';
 
   return (

@@ -1,7 +1,6 @@
 import { type ClassSummary, listClassSummaries } from '@/services/roster/classes';
 import { listSchools } from '@/services/roster/schools';
-import { listTests } from '@/services/tests/listTests';
-import type { TestSummary } from '@/services/tests/testSummaries';
+import { listRecentTestIds } from '@/services/tests/listTests';
 import type { Database } from '@/types/database';
 import type { School } from '@/types/roster';
 
@@ -21,7 +20,7 @@ export interface HomeOverview {
   guidance: Guidance | null;
   totals: { classCount: number; studentCount: number; testCount: number };
   reviewTotals: ReviewTotals;
-  recentTests: TestSummary[];
+  recentTestIds: string[];
   schools: SchoolSummary[];
 }
 
@@ -47,7 +46,7 @@ export function getHomeOverview(database: Database): HomeOverview {
       testCount: schools.reduce((sum, { testCount }) => sum + testCount, 0),
     },
     reviewTotals: getReviewTotals(database),
-    recentTests: listTests(database, null, '', RECENT_TEST_COUNT).summaries,
+    recentTestIds: listRecentTestIds(database, RECENT_TEST_COUNT),
     schools,
   };
 }

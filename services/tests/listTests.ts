@@ -1,15 +1,6 @@
 import { foldForSearch } from '@/services/roster/names';
 import type { Database } from '@/types/database';
 
-import { selectTestSummaries, type TestSummary } from './testSummaries';
-
-export const TEST_PAGE_SIZE = 15;
-
-export interface TestListPage {
-  summaries: TestSummary[];
-  hasMore: boolean;
-}
-
 export interface TestedClass {
   id: string;
   name: string;
@@ -36,28 +27,22 @@ function searchTestIds(database: Database, classId: string | null, searchWords: 
     .map(({ id }) => id);
 }
 
-/** Returns the newest `limit` tests of classId (null for all) whose name or classes hold each word of searchText. */
-export function listTests(
-  database: Database,
-  classId: string | null,
-  searchText: string,
-  limit: number,
-): TestListPage {
+/**
+ * Returns the tests of classId (null for all) whose name or classes hold each word of searchText, newest first.
+ * It returns only ids, so that a virtualised list loads the summaries of just the visible ones.
+ */
+export function listTestIds(database: Database, classId: string | null, searchText: string): string[] {
   const searchWords = foldForSearch(searchText).match(/\S+/g);
-  const testIds = searchWords
-    ? searchTestIds(database, classId, searchWords)
-    : database
-        .getAll<{ id: string }>(`SELECT id FROM tests WHERE ${IN_CLASS} ${NEWEST_FIRST} LIMIT ?2`, [
-          classId,
-          limit + 1,
-        ])
-        .map(({ id }) => id);
-  return {
-    summaries: selectTestSummaries(database, `WHERE id IN (SELECT value FROM json_each(?)) ${NEWEST_FIRST}`, [
-      JSON.stringify(testIds.slice(0, limit)),
-    ]),
-    hasMore: testIds.length > limit,
-  };
+  if (searchWords) return searchTestIds(database, classId, searchWords);
+  return database
+    .getAll<{ id: string }>(`SELECT id FROM tests WHERE ${IN_CLASS} ${NEWEST_FIRST}`, [classId])
+    .map(({ id }) => id);
+}
+
+export function listRecentTestIds(database: Database, limit: number): string[] {
+  return database
+    .getAll<{ id: string }>(`SELECT id FROM tests ${NEWEST_FIRST} LIMIT ?`, [limit])
+    .map(({ id }) => id);
 }
 
 /** Returns the classes that have a test, unsorted. */

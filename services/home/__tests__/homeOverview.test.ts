@@ -103,10 +103,10 @@ test('listReviewQueues has only the tests with items to review', () => {
   expect(listReviewQueues(storage.database)).toMatchObject([{ testId, itemCount: 2 }]);
 });
 
-test('recentTests has the two latest dates', () => {
+test('recentTestIds has the two latest dates', () => {
   const { testId } = loadSampleClass(storage);
-  copyTest(testId, { name: 'Older', date: '2020-05-02' });
+  const olderTestId = copyTest(testId, { name: 'Older', date: '2020-05-02' });
   copyTest(testId, { name: 'Oldest', date: '2020-05-01' });
 
-  expect(getOverview().recentTests.map(({ name }) => name)).toEqual(['Biology midterm', 'Older']);
+  expect(getOverview().recentTestIds).toEqual([testId, olderTestId]);
 });

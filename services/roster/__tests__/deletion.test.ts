@@ -2,7 +2,7 @@ import { loadSampleClass, SAMPLE_READING } from '@/dev/sample/sampleData';
 import { createNodeStorage } from '@/scripts/support/createNodeStorage';
 import { saveReading } from '@/services/results/saveReading';
 import { getTest } from '@/services/tests/getTest';
-import { listTests } from '@/services/tests/listTests';
+import { getTestSummary } from '@/services/tests/testSummaries';
 import { createTest } from '@/services/tests/saveTest';
 
 import { createClass } from '../classes';
@@ -110,9 +110,11 @@ describe('a class', () => {
   test('deleteClass keeps a shared test for the other class', () => {
     deleteClass(database, classId);
 
-    expect(listTests(database, otherClassId, '', 10).summaries).toMatchObject([
-      { id: sharedTestId, classNames: ['9-C'], scannedCount: 1, enrolledCount: 1 },
-    ]);
+    expect(getTestSummary(database, sharedTestId)).toMatchObject({
+      classNames: ['9-C'],
+      scannedCount: 1,
+      enrolledCount: 1,
+    });
   });
 
   test('deleteClass deletes nothing when its last statement fails', () => {
