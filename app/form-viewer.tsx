@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BusyLine } from '@/components/forms/BusyLine';
 import { FormProgressLine } from '@/components/forms/FormProgressLine';
 import { SendPdfButtons } from '@/components/forms/SendPdfButtons';
 import { ViewerFailure } from '@/components/forms/ViewerFailure';
+import { BusyLine } from '@/components/ui/BusyLine';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';

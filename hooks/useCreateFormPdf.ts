@@ -2,13 +2,9 @@ import type { FormPdfOptions } from '@/services/forms/createFormPdf';
 
 import { useAppContext } from './useAppContext';
 import { useLocale } from './useLocale';
+import { waitForPaint } from './waitForPaint';
 
 type CreateFormPdf = (options: Omit<FormPdfOptions, 'language' | 'fonts'>) => Promise<Uint8Array>;
-
-/** The first frame commits pending state, and the second starts after it is on screen. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(() => resolve())));
-}
 
 /** Loading pdf-lib and drawing block the JS thread, so the returned function lets the caller's busy state paint first. */
 export function useCreateFormPdf(): CreateFormPdf {

@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadSampleClass } from '@/dev/sample/sampleData';
 import { listClasses } from '@/services/roster/classes';
@@ -39,6 +40,28 @@ test('an empty school name is refused at the field', async () => {
 
   expect(screen.getByText('Enter a name of 1 to 80 characters')).toBeOnTheScreen();
   expect(listSchools(storage.database)).toEqual([]);
+});
+
+test('a screen reader hears a field’s error', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderApp();
+
+  await pressButton('Get started');
+  await pressButton('Save');
+
+  expect(announce).toHaveBeenCalledWith('Enter a name of 1 to 80 characters');
+});
+
+test('a deletion shows its busy state before it starts', async () => {
+  const { storage } = await renderApp({ seed: (seedStorage) => createSchool(seedStorage, 'Çamlıtepe') });
+  await pressButton('Edit Çamlıtepe');
+  await pressButton('Delete school');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.getByText('Deleting…')).toBeOnTheScreen();
+  expect(listSchools(storage.database)).toHaveLength(1);
+  expect(await screen.findByText('Çamlıtepe deleted')).toBeOnTheScreen();
 });
 
 test('a used number shows the student who has it', async () => {

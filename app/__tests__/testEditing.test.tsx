@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { loadSampleClass, SAMPLE_KEY, SAMPLE_READING } from '@/dev/sample/sampleData';
 import { getTest } from '@/services/tests/getTest';
@@ -13,6 +14,12 @@ jest.mock('@/components/scan/SheetCapture', () => {
 });
 
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+function pressBackKey() {
+  const [, listener] = addBackListener.mock.lastCall;
+  act(() => void listener());
+}
 
 async function openDraft(changes) {
   const { storage, seeded } = await renderApp({
@@ -91,4 +98,24 @@ test('closing the confirmation leaves the key unchanged', async () => {
   await press('Close');
 
   expect(screen.getByText('0 of 20 entered')).toBeOnTheScreen();
+});
+
+test('the back key closes the key camera and keeps the entered keys', async () => {
+  await openDraft({ keys: {} });
+  await userEvent.press(screen.getByLabelText('Question 1, C'));
+  await press('Scan a filled key sheet');
+
+  pressBackKey();
+
+  expect(screen.getByText('1 of 20 entered')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep this test as a draft?')).not.toBeOnTheScreen();
+});
+
+test('the back key asks before it drops entered keys', async () => {
+  await openDraft({ keys: {} });
+  await userEvent.press(screen.getByLabelText('Question 1, C'));
+
+  pressBackKey();
+
+  expect(screen.getByText('Keep this test as a draft?')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { ErrorLine } from '@/components/ui/ErrorLine';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -20,31 +20,6 @@ interface KeyFooterProps {
   onSaveDraft?(): void;
 }
 
-function MissingKeyAlert({
-  position,
-  hasSeveralGroups,
-}: {
-  position: KeyPosition;
-  hasSeveralGroups: boolean;
-}): ReactElement {
-  const { t } = useLocale();
-  const message = t(hasSeveralGroups ? 'answerKey.missingInGroup' : 'answerKey.missing', {
-    group: position.group,
-    number: position.questionNumber,
-  });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return (
-    <Row role="alert">
-      <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="metadataStrong" color="danger" style={styles.fill}>
-        {message}
-      </Text>
-    </Row>
-  );
-}
-
 export function KeyFooter({
   definition,
   missingKeys,
@@ -59,7 +34,12 @@ export function KeyFooter({
   return (
     <>
       {wasSaveRefused && missingKeys.length > 0 ? (
-        <MissingKeyAlert position={missingKeys[0]} hasSeveralGroups={definition.groups.length > 1} />
+        <ErrorLine
+          message={t(definition.groups.length > 1 ? 'answerKey.missingInGroup' : 'answerKey.missing', {
+            group: missingKeys[0].group,
+            number: missingKeys[0].questionNumber,
+          })}
+        />
       ) : (
         <Row>
           <View style={styles.fill}>

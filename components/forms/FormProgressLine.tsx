@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BusyLine } from '@/components/ui/BusyLine';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { FormProgress } from '@/hooks/useBlankForm';
 import { useLocale } from '@/hooks/useLocale';
-
-import { BusyLine } from './BusyLine';
 
 export function FormProgressLine({ progress }: { progress: FormProgress }): ReactElement {
   const { t, formatPercent } = useLocale();

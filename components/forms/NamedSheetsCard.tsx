@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BusyLine } from '@/components/ui/BusyLine';
 import { Card } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
 import { Row } from '@/components/ui/Row';
@@ -14,7 +15,6 @@ import { createFileName } from '@/services/files/createFileName';
 import { sortByClass } from '@/services/forms/sheetStudents';
 import type { FormsPerPage, FormTemplate, SheetStudent } from '@/types/forms';
 
-import { BusyLine } from './BusyLine';
 import { SendPdfButtons } from './SendPdfButtons';
 
 export interface SheetLayout {

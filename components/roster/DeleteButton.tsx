@@ -1,10 +1,14 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { BusyLine } from '@/components/ui/BusyLine';
 import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLocale } from '@/hooks/useLocale';
 import { showToast } from '@/hooks/useToast';
+import { waitForPaint } from '@/hooks/waitForPaint';
 import type { DeletionImpact } from '@/services/roster/deletion';
 import type { Database } from '@/types/database';
 
@@ -22,18 +26,28 @@ export function DeleteButton({ label, record, getImpact, deleteRecord }: DeleteB
   const { database } = useAppContext();
   const { t } = useLocale();
   const [impact, setImpact] = useState<DeletionImpact | null>(null);
-  const deletion = useAction(() => {
+  const deletion = useAction(async () => {
     setImpact(null);
+    // A school with years of results takes seconds.
+    await waitForPaint();
     deleteRecord(database, record.id);
     showToast({ title: t('roster.deletion.done', { name: record.name }) });
   });
+
+  if (deletion.isBusy) {
+    return (
+      <View style={styles.busy}>
+        <BusyLine label={t('roster.deletion.busy')} />
+      </View>
+    );
+  }
+
   return (
     <>
       <Button
         label={label}
         variant="plainDanger"
         icon="trash-outline"
-        isBusy={deletion.isBusy}
         onPress={() => setImpact(getImpact(database, record.id))}
       />
       {impact && (
@@ -47,3 +61,7 @@ export function DeleteButton({ label, record, getImpact, deleteRecord }: DeleteB
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  busy: { alignItems: 'center', padding: SPACING.card },
+});

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { ErrorLine } from './ErrorLine';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -20,14 +19,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
-      {!!error && (
-        <Row role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="alert-circle" size={16} color="danger" />
-          <Text variant="metadataStrong" color="danger" style={styles.errorText}>
-            {error}
-          </Text>
-        </Row>
-      )}
+      {!!error && <ErrorLine message={error} />}
       {!error && !!hint && (
         <Text variant="metadata" color="textSecondary">
           {hint}
@@ -39,6 +31,4 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.small, marginBottom: 4 },
-  error: { gap: 6 },
-  errorText: { flex: 1 },
 });

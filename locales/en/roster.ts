@@ -45,6 +45,7 @@ export const roster = {
     message: 'This cannot be undone.',
     messageWithCounts: 'This cannot be undone. It also deletes:',
     affectedTests: 'These tests stay, but lose results:',
+    busy: 'Deleting…',
     done: '{{name}} deleted',
   },
 };

@@ -47,6 +47,7 @@ export const roster: typeof english = {
     message: 'Bu işlem geri alınamaz.',
     messageWithCounts: 'Bu işlem geri alınamaz. Şunlar da silinir:',
     affectedTests: 'Şu sınavlar kalır, ancak bazı sonuçları silinir:',
+    busy: 'Siliniyor…',
     done: '{{name}} silindi',
   },
 };

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 
-/** The spinner is native, so it turns while the JS thread draws a PDF. */
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** The spinner is native, so it turns while the JS thread is blocked. */
 export function BusyLine({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
