@@ -57,7 +57,12 @@ export function FeedbackScreen(): ReactElement {
     await sendFeedback();
   });
   const queuedReason = useQueuedReason(submit.isBusy);
-  const hasError = !isValid && (wasRefused || messageLength > MAX_FEEDBACK_LENGTH);
+
+  function getMessageError(): string | undefined {
+    const excessLength = messageLength - MAX_FEEDBACK_LENGTH;
+    if (excessLength > 0) return t('feedback.tooLong', { count: excessLength });
+    return wasRefused && !isValid ? t('validation.feedbackLengthInvalid') : undefined;
+  }
 
   return (
     <Screen
@@ -76,7 +81,7 @@ export function FeedbackScreen(): ReactElement {
           label={t('feedback.message')}
           placeholder={t('feedback.placeholder')}
           hint={t('feedback.hint', { length: messageLength, maxLength: MAX_FEEDBACK_LENGTH })}
-          error={hasError ? t('validation.feedbackLengthInvalid') : undefined}
+          error={getMessageError()}
           multiline
           value={message}
           onChangeText={setMessage}

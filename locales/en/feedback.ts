@@ -3,6 +3,8 @@ export const feedback = {
   message: 'Message',
   placeholder: 'What went wrong, or what would help you?',
   hint: '{{length}} / {{maxLength}} · Please leave out students’ names.',
+  tooLong_one: 'Shorten the message by {{count}} character',
+  tooLong_other: 'Shorten the message by {{count}} characters',
   category: 'Category (optional)',
   categories: { bug: 'Bug', idea: 'Idea', other: 'Other' },
   send: 'Send',

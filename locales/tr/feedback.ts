@@ -5,6 +5,8 @@ export const feedback: typeof english = {
   message: 'Mesaj',
   placeholder: 'Ne ters gitti ya da ne işinizi kolaylaştırır?',
   hint: '{{length}} / {{maxLength}} · Lütfen öğrenci adı yazmayın.',
+  tooLong_one: 'Mesajı {{count}} karakter kısaltın',
+  tooLong_other: 'Mesajı {{count}} karakter kısaltın',
   category: 'Konu (isteğe bağlı)',
   categories: { bug: 'Hata', idea: 'Öneri', other: 'Diğer' },
   send: 'Gönder',
