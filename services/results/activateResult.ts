@@ -4,7 +4,8 @@ import type { ScanResult } from '@/types/results';
 import type { Test } from '@/types/tests';
 
 import { haveSameMarks } from './duplicateResults';
-import { listStudentResults } from './resultQueries';
+import { discardResolvedPictures } from './resultPictures';
+import { listStudentResults, selectResults } from './resultQueries';
 
 /**
  * The student must have no other active result. The row moves after the student's other rows, so that it is the one
@@ -42,11 +43,32 @@ function demoteResults(
     const isDuplicate =
       !hasOwnCorrections && distinctResults.some((other) => haveSameMarks(test, result, other));
     if (!isDuplicate) distinctResults.push(result);
-    database.run('UPDATE results SET status = ? WHERE id = ?', [
-      isDuplicate ? 'superseded' : 'disputed',
-      result.id,
-    ]);
+    const status = isDuplicate ? 'superseded' : 'disputed';
+    if (status !== result.status) {
+      database.run('UPDATE results SET status = ? WHERE id = ?', [status, result.id]);
+    }
   }
+}
+
+/**
+ * Decides again which of the test's replaced results are disputed. Call it after regradeResults, since
+ * usedQuestionCount and the groups determine whether two results have the same marks.
+ */
+export function reclassifyReplacedResults(database: Database, test: Test): void {
+  const results = selectResults(
+    database,
+    `test_id = ?1 AND student_id IN (SELECT student_id FROM results WHERE test_id = ?1 AND status <> 'active')`,
+    [test.id],
+  );
+  const replacedResultsByStudentId = new Map<string | null, ScanResult[]>();
+  for (const result of results.filter(({ status }) => status !== 'active')) {
+    const earlierResults = replacedResultsByStudentId.get(result.studentId) ?? [];
+    replacedResultsByStudentId.set(result.studentId, [...earlierResults, result]);
+  }
+  for (const activeResult of results.filter(({ status }) => status === 'active')) {
+    demoteResults(database, test, activeResult, replacedResultsByStudentId.get(activeResult.studentId) ?? []);
+  }
+  discardResolvedPictures(database, test.id);
 }
 
 /**
@@ -74,9 +96,7 @@ export function activateResult(
 export function findSuccessor(remainingResults: ScanResult[]): ScanResult | undefined {
   return (
     remainingResults.find(({ status }) => status === 'active') ??
-    remainingResults.filter(({ status }) => status === 'disputed').pop() ??
-    // A superseded result can differ in the rows that a longer usedQuestionCount has added.
-    remainingResults.at(-1)
+    remainingResults.filter(({ status }) => status === 'disputed').pop()
   );
 }
 

@@ -177,7 +177,7 @@ describe('delete and keep', () => {
     expect(fixture.getStatuses(...resultIds)).toEqual(['active', undefined]);
   });
 
-  test('delete activates a superseded sheet that differs since usedQuestionCount grew', () => {
+  test('delete activates a replaced sheet that differs since usedQuestionCount grew', () => {
     fixture.changeTest({ usedQuestionCount: 12 });
     const resultIds = [fixture.scan(), fixture.scan({ answers: SAMPLE_KEY })];
     fixture.changeTest({ usedQuestionCount: 20 });
