@@ -1,3 +1,4 @@
+import { reclassifyReplacedResults } from '@/services/results/activateResult';
 import { regradeResults } from '@/services/results/regradeResults';
 import { normalizeName } from '@/services/roster/names';
 import { ValidationError } from '@/services/validation';
@@ -100,6 +101,8 @@ export function updateTest(
     assertEditAllowed(locks, stored, edited);
     writeTest(context, edited);
     if (locks.hasResults) updateParticipants(database, stored, edited);
-    return regradeResults(database, edited);
+    const { changedScoreCount } = regradeResults(database, edited);
+    reclassifyReplacedResults(database, edited);
+    return { changedScoreCount };
   });
 }
