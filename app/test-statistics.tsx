@@ -97,25 +97,23 @@ export function TestStatisticsScreen({
         )
       }
       footer={
-        test.state === 'ready' && (
-          <Row isStretched>
-            {hasResults && (
-              <Button
-                label={t('statistics.export')}
-                icon="share-outline"
-                variant="secondary"
-                style={styles.footerButton}
-                onPress={() => setOpenSheet('export')}
-              />
-            )}
+        <Row isStretched>
+          {hasResults && (
             <Button
-              label={t('statistics.scan')}
-              icon="scan"
+              label={t('statistics.export')}
+              icon="share-outline"
+              variant="secondary"
               style={styles.footerButton}
-              onPress={() => navigation.navigate('Scan', { testId })}
+              onPress={() => setOpenSheet('export')}
             />
-          </Row>
-        )
+          )}
+          <Button
+            label={t('statistics.scan')}
+            icon="scan"
+            style={styles.footerButton}
+            onPress={() => navigation.navigate('Scan', { testId })}
+          />
+        </Row>
       }
     >
       {hasResults ? (

@@ -56,7 +56,7 @@ export function DistributionBar({
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 54, gap: 4 },
+  label: { minWidth: 64, gap: 4 },
   bar: { flex: 1 },
   count: { minWidth: 24, textAlign: 'right' },
   percentage: { minWidth: 40, textAlign: 'right' },

@@ -14,21 +14,6 @@ export function TestGuide({ test, onOpenForm }: { test: Test; onOpenForm(): void
   const { t } = useLocale();
   const { id: testId, questionCount, optionCount } = test;
 
-  if (test.state === 'draft') {
-    return (
-      <ScrollContent>
-        <EmptyState
-          icon="key-outline"
-          title={t('statistics.draft.title')}
-          message={t('statistics.draft.message')}
-          action={{
-            label: t('statistics.draft.action'),
-            onPress: () => navigation.navigate('AnswerKey', { testId }),
-          }}
-        />
-      </ScrollContent>
-    );
-  }
   return (
     <ScrollContent>
       <EmptyState

@@ -4,11 +4,6 @@ export const statistics = {
   export: 'Export',
   printForms: 'Print forms',
   allClasses: 'All classes',
-  draft: {
-    title: 'Finish the answer key',
-    message: 'Sheets can be scanned once every question has its answer.',
-    action: 'Open answer key',
-  },
   start: {
     title: 'Ready to grade',
     message: 'Print the forms, then scan the filled sheets to see scores and statistics.',

@@ -6,11 +6,6 @@ export const statistics: typeof english = {
   export: 'Dışa aktar',
   printForms: 'Formları yazdır',
   allClasses: 'Tüm sınıflar',
-  draft: {
-    title: 'Cevap anahtarını tamamlayın',
-    message: 'Her sorunun cevabı girildiğinde kâğıtları tarayabilirsiniz.',
-    action: 'Cevap anahtarını aç',
-  },
   start: {
     title: 'Sınav okunmaya hazır',
     message: 'Formları yazdırın; puanları ve istatistikleri görmek için doldurulan kâğıtları tarayın.',
