@@ -22,6 +22,8 @@ export interface CameraViewProps {
   isTorchOn: boolean;
   /** Called about ten times a second. Frames that arrive during a call are dropped. */
   onFrame(frame: CameraFrame): void;
+  /** The system has taken the camera, as for another app. Frames resume by themselves. */
+  onInterruption(): void;
   /** The camera has stopped. Mount the view again to retry. */
   onError(error: Error): void;
 }

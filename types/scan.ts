@@ -14,12 +14,16 @@ export interface Capture {
   corners: Corners;
 }
 
-/** `alreadyRead` is the last captured sheet, still in view. `notRead` follows a shutter press that captured nothing. */
+/**
+ * `alreadyRead` is the last captured sheet, still in view, and `possiblyRead` a sheet that cannot be told from it.
+ * `notRead` follows a shutter press that captured nothing.
+ */
 export type TrackingStatus =
   | RejectionReason
   | 'holdStill'
   | 'awaitingShutter'
   | 'alreadyRead'
+  | 'possiblyRead'
   | 'formMismatch'
   | 'emptySheet'
   | 'notRead'
@@ -33,7 +37,8 @@ export type ScanStatus =
   | 'needsReview'
   | 'undone'
   | 'skipped'
-  | 'alreadyCorrected';
+  | 'alreadyCorrected'
+  | 'interrupted';
 
 export interface TrackedFrame {
   analysis: FrameAnalysis;

@@ -26,6 +26,7 @@ export function PhoneCameraView({
   exposureEv,
   isTorchOn,
   onFrame,
+  onInterruption,
   onError,
 }: CameraViewProps): ReactElement | null {
   const device = useCameraDevice('back');
@@ -64,8 +65,13 @@ export function PhoneCameraView({
       // The reader accepts any rotation, and the accelerometer is erratic on a phone that is held flat.
       orientationSource="interface"
       resizeMode="cover"
+      // iOS otherwise mutes the read's vibration while the camera runs.
+      allowHapticsAndSystemSoundsPlayback
       onStarted={() => setStartCount((count) => count + 1)}
       onStopped={() => setStartCount(0)}
+      onInterruptionStarted={(reason) => {
+        if (reason !== 'video-device-not-available-in-background') onInterruption();
+      }}
       onInterruptionEnded={() => setStartCount((count) => count + 1)}
       onError={onError}
       style={StyleSheet.absoluteFill}

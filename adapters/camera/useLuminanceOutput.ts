@@ -6,7 +6,8 @@ import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/types/forms';
 import type { GrayFrame } from '@/types/reader';
 
-// A new object would reconfigure the camera on every render.
+// A new object would reconfigure the camera on every render. iOS weighs this size against the screen's, and can
+// deliver 1080×1920.
 const TARGET_RESOLUTION = { width: 720, height: 1280 };
 /** Admits every third frame of a 30 fps stream. */
 const MIN_FRAME_INTERVAL_MS = 75;

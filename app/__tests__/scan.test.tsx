@@ -13,6 +13,7 @@ import {
   FRAME_INTERVAL_MS,
   LEAVING_FRAMES,
 } from '@/test/support/scriptedFrames';
+import { changeTest } from '@/test/support/testDefinitions';
 
 jest.mock('@/services/scan/createFrameReader', () => ({
   createFrameReader: () => jest.requireActual('@/test/support/scriptedFrames').scriptedReader,
@@ -28,11 +29,10 @@ async function tap(name, role = 'button') {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-async function openScan({ availability = 'ready', seed = loadSampleClass } = {}) {
+async function renderWithCamera({ availability = 'ready', seed = loadSampleClass } = {}) {
   const camera = createFakeCamera(availability);
   const clock = createManualClock();
   const app = await renderApp({ seed, overrides: { camera, clock } });
-  await tap('Scan', 'tab');
 
   async function play(frames) {
     for (const frame of frames) {
@@ -43,6 +43,12 @@ async function openScan({ availability = 'ready', seed = loadSampleClass } = {})
   const listNumbers = () =>
     listTestResults(app.storage.database, app.seeded.testId).map(({ rawNumber }) => rawNumber);
   return { ...app, camera, play, listNumbers };
+}
+
+async function openScan(options) {
+  const app = await renderWithCamera(options);
+  await tap('Scan', 'tab');
+  return app;
 }
 
 test('a steady sheet shows its card, "Read OK" and the new count', async () => {
@@ -144,6 +150,42 @@ test('the camera starts once the teacher grants the permission', async () => {
   expect(camera.viewProps.isActive).toBe(true);
 });
 
+test('a refusal that leaves the permission askable offers "Open settings"', async () => {
+  const { camera } = await openScan({ availability: 'notAsked' });
+  camera.requestPermission = async () => {};
+
+  await tap('Continue');
+
+  expect(getButton('Open settings')).toBeOnTheScreen();
+});
+
+test('an interrupted camera says so', async () => {
+  const { camera } = await openScan();
+
+  act(() => camera.viewProps.onInterruption());
+
+  expect(screen.getByText('Camera busy – close other camera apps')).toBeOnTheScreen();
+});
+
+test('the first frame ends an interruption', async () => {
+  const { camera, play } = await openScan();
+  act(() => camera.viewProps.onInterruption());
+
+  await play([DESK_FRAME]);
+
+  expect(screen.getByText('Align form')).toBeOnTheScreen();
+});
+
+test('the dark frames after an interruption do not rescan the sheet in view', async () => {
+  const { camera, play, listNumbers } = await openScan();
+  await play(LOCK);
+  act(() => camera.viewProps.onInterruption());
+
+  await play([...LEAVING_FRAMES, ...LOCK]);
+
+  expect(listNumbers()).toEqual(['00123']);
+});
+
 test('"Open settings" opens the system settings', async () => {
   const { dependencies } = await openScan({ availability: 'denied' });
 
@@ -166,4 +208,37 @@ test('without a class, Scan names the next step', async () => {
   await openScan({ seed: () => {} });
 
   expect(screen.getByText('Set up a class first')).toBeOnTheScreen();
+});
+
+describe('capturing a key sheet', () => {
+  function seedDraft(storage) {
+    const sample = loadSampleClass(storage);
+    changeTest(storage, sample.testId, { keys: {} });
+    return sample;
+  }
+
+  async function openSheetCapture() {
+    const app = await renderWithCamera({ seed: seedDraft });
+    await tap('Scan', 'tab');
+    await tap('Open answer key');
+    await tap('Scan a filled key sheet');
+    return app;
+  }
+
+  test('hands over a steady sheet, and saves no result', async () => {
+    const { play, listNumbers } = await openSheetCapture();
+
+    await play(LOCK);
+
+    expect(screen.getByText('Check the scanned key')).toBeOnTheScreen();
+    expect(listNumbers()).toEqual([]);
+  });
+
+  test('refuses another form type', async () => {
+    const { play } = await openSheetCapture();
+
+    await play(createLockFrames({ ...SAMPLE_READING, templateId: 'q20-o4' }));
+
+    expect(screen.getByText('Form type differs from the test')).toBeOnTheScreen();
+  });
 });

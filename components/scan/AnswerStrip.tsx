@@ -46,7 +46,7 @@ export function AnswerStrip({ answers }: { answers: SummaryAnswer[] }): ReactEle
                   outcome === 'uncertain' && styles.uncertain,
                 ]}
               >
-                <Text variant="caption" color={foreground} allowFontScaling={false}>
+                <Text variant="caption" color={foreground} maxFontSizeMultiplier={1}>
                   {answer === BLANK_ANSWER ? '–' : answer}
                 </Text>
               </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -23,11 +23,24 @@ interface CameraProblemProps {
 }
 
 /** Takes the place of the camera's picture, and says what to do. */
-export function CameraProblem({ problem, alternative, onRetry }: CameraProblemProps): ReactElement {
+export function CameraProblem({
+  problem: reportedProblem,
+  alternative,
+  onRetry,
+}: CameraProblemProps): ReactElement {
   const { t } = useLocale();
   const { camera, links } = useAppContext();
-  const requestPermission = useAction(camera.requestPermission);
-  const openSettings = useAction(links.openAppSettings);
+  // After a first refusal Android still reports notAsked, because it would show its prompt once more.
+  const [hasAsked, setHasAsked] = useState(false);
+  const problem = reportedProblem === 'notAsked' && hasAsked ? 'denied' : reportedProblem;
+  const requestPermission = useAction(async () => {
+    await camera.requestPermission();
+    setHasAsked(true);
+  });
+  const openSettings = useAction(async () => {
+    await links.openAppSettings();
+    setHasAsked(false);
+  });
   const actions = {
     notAsked: {
       label: t('scan.camera.notAsked.action'),
@@ -40,7 +53,7 @@ export function CameraProblem({ problem, alternative, onRetry }: CameraProblemPr
   };
   const hasSecondAction = problem === 'denied' || problem === 'error';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
       <EmptyState
         {...APPEARANCES[problem]}
         title={t(`scan.camera.${problem}.title`)}
@@ -54,5 +67,6 @@ export function CameraProblem({ problem, alternative, onRetry }: CameraProblemPr
 }
 
 const styles = StyleSheet.create({
+  scroller: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
 });

@@ -5,8 +5,8 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSettings } from '@/hooks/useSettings';
-import { createExposureController } from '@/services/scan/exposure';
 import { FORM_HEIGHT_MM, FORM_WIDTH_MM } from '@/services/forms/geometry';
+import { createExposureController } from '@/services/scan/exposure';
 import type { CameraFrame } from '@/types/camera';
 import type { Point } from '@/types/forms';
 import type { TrackedFrame } from '@/types/scan';
@@ -25,13 +25,14 @@ const GUIDE_CENTER_RATIO = 0.46;
 
 export interface FrameHandlers {
   onFrame(frame: CameraFrame): TrackedFrame;
-  /** Called each time the camera starts. Its identity must be stable. */
+  /** Called each time the camera starts, or will resume after an interruption. Its identity must be stable. */
   onStart(): void;
 }
 
 interface LivePreviewProps extends FrameHandlers {
   isActive: boolean;
   isTorchOn: boolean;
+  onInterruption(): void;
   onError(): void;
 }
 
@@ -67,6 +68,7 @@ export function LivePreview({
   isTorchOn,
   onFrame,
   onStart,
+  onInterruption,
   onError,
 }: LivePreviewProps): ReactElement {
   const { camera, clock } = useAppContext();
@@ -111,6 +113,7 @@ export function LivePreview({
         exposureEv={settings.autoLight ? autoExposureEv : settings.exposureEv}
         isTorchOn={isTorchOn}
         onFrame={processFrame}
+        onInterruption={onInterruption}
         onError={onError}
       />
       {layout && <MarkerBrackets coordinates={coordinates} lockProgress={lockProgress} />}

@@ -28,6 +28,8 @@ const APPEARANCES: Record<ScanStatus, [keyof typeof SEVERITIES, IconName]> = {
   skipped: ['neutral', 'close-circle-outline'],
   paused: ['neutral', 'pause-outline'],
   readOk: ['success', 'checkmark-circle'],
+  possiblyRead: ['warning', 'copy-outline'],
+  interrupted: ['warning', 'videocam-off-outline'],
   needsReview: ['warning', 'flag'],
   unknownStudent: ['warning', 'help-circle'],
   groupMissing: ['warning', 'help-circle'],

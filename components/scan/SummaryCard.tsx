@@ -37,13 +37,16 @@ export function SummaryCard({ summary, notice, badge, actions }: SummaryCardProp
   const scoreTone = TONES[score ? getScoreTone(score.scoreHundredths) : 'neutral'];
   const uncertainCount = answers.filter(({ outcome }) => outcome === 'uncertain').length;
 
-  // The entrance repeats for each sheet, so that two equal scores in a row are seen to be two.
+  // The entrance and the announcement repeat for each sheet, so that two equal results in a row count as two.
   const entrance = useSharedValue(0);
   useEffect(() => {
     entrance.set(0);
     entrance.set(withTiming(1, { duration: ENTRANCE_DURATION_MS }));
   }, [entrance, summary]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${name}. ${scoreLabel}`), [name, scoreLabel]);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${name}. ${scoreLabel}`),
+    [name, scoreLabel, summary],
+  );
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: 0.4 + 0.6 * entrance.get(),
     transform: [{ translateY: ENTRANCE_DISTANCE * (1 - entrance.get()) }],
@@ -59,7 +62,7 @@ export function SummaryCard({ summary, notice, badge, actions }: SummaryCardProp
         {notice}
         <Row>
           <View style={styles.identity}>
-            <Text variant="section" numberOfLines={1}>
+            <Text variant="section" numberOfLines={2}>
               {name}
             </Text>
             <Text variant="metadata" color="textSecondary">

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { useCameraStatus } from '@/hooks/useCameraStatus';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useLocale } from '@/hooks/useLocale';
 import { useSettings } from '@/hooks/useSettings';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { DARK_THEME, ThemeProvider, useTheme } from '@/hooks/useTheme';
 import type { ScanStatus } from '@/types/scan';
 
@@ -37,6 +38,7 @@ interface ViewfinderProps extends FrameHandlers {
 /** Fills its parent with the camera, its status line and light controls, or with the reason that it cannot run. */
 export function Viewfinder(props: ViewfinderProps): ReactElement {
   const { status, header, children, controls, alternative, onClose, onFrame, onStart } = props;
+  const navigation = useStackNavigation();
   const appTheme = useTheme();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
@@ -46,10 +48,18 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const [{ autoLight }, changeSettings] = useSettings();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const showFailure = useCallback(() => setHasFailed(true), []);
+  const showInterruption = useCallback(() => {
+    setIsInterrupted(true);
+    onStart();
+  }, [onStart]);
   const availability =
     cameraStatus?.availability === 'ready' && hasFailed ? 'error' : cameraStatus?.availability;
   const isLive = availability === 'ready';
+
+  // From iOS 26 a rightward swipe anywhere goes back, and competes with the exposure slider. The edge swipe stays.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <ThemeProvider value={DARK_THEME}>
@@ -59,8 +69,12 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           <LivePreview
             isActive={isFocused && isInForeground}
             isTorchOn={isTorchOn}
-            onFrame={onFrame}
+            onFrame={(frame) => {
+              setIsInterrupted(false);
+              return onFrame(frame);
+            }}
             onStart={onStart}
+            onInterruption={showInterruption}
             onError={showFailure}
           />
         )}
@@ -78,7 +92,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           )}
           <View style={[styles.messages, !isLive && { paddingBottom: insets.bottom + SPACING.small }]}>
             <ThemeProvider value={appTheme}>{children}</ThemeProvider>
-            {isLive && <StatusLine status={status} />}
+            {isLive && <StatusLine status={isInterrupted ? 'interrupted' : status} />}
           </View>
         </View>
         {isLive && (

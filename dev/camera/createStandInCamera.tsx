@@ -12,7 +12,7 @@ import { renderDeskScene, renderPhotoScene, renderSheetScene, type Scene } from 
 import { createStudentSheet, type SampleSheet } from './sampleSheets';
 import { SceneView } from './SceneView';
 
-export type CameraFault = Exclude<CameraStatus['availability'], 'ready'> | 'error';
+export type CameraFault = Exclude<CameraStatus['availability'], 'ready'> | 'error' | 'interrupted';
 
 export interface StandInCameraState {
   usesDeviceCamera: boolean;
@@ -60,7 +60,8 @@ export function createStandInCamera(platformDependencies: Dependencies): StandIn
     let deviceStatus: CameraStatus | null = null;
     const notify = (): void => {
       const { fault, usesDeviceCamera } = store.getState();
-      if (fault && fault !== 'error') listener({ availability: fault, hasTorch: false });
+      if (fault && fault !== 'error' && fault !== 'interrupted')
+        listener({ availability: fault, hasTorch: false });
       else if (!usesDeviceCamera) listener({ availability: 'ready', hasTorch: true });
       else if (deviceStatus) listener(deviceStatus);
     };
@@ -82,17 +83,19 @@ export function createStandInCamera(platformDependencies: Dependencies): StandIn
 
   function StandInCameraView(props: CameraViewProps): ReactElement | null {
     const { usesDeviceCamera, fault, scenes } = useSyncExternalStore(store.subscribe, store.getState);
-    const { onError } = props;
+    const { onError, onInterruption } = props;
     useEffect(() => {
       if (fault === 'error') onError(new Error('The stand-in camera has fault "error"'));
-    }, [fault, onError]);
+      if (fault === 'interrupted') onInterruption();
+    }, [fault, onError, onInterruption]);
     useEffect(() => {
       // A sheet that the panel chose meanwhile stays.
       if (!usesDeviceCamera && !scenes) void showScene((_, desk) => store.getState().scenes?.scene ?? desk);
     }, [usesDeviceCamera, scenes]);
 
-    if (usesDeviceCamera) return <deviceCamera.View {...props} />;
-    return scenes && <SceneView {...props} {...scenes} />;
+    const isActive = props.isActive && fault !== 'interrupted';
+    if (usesDeviceCamera) return <deviceCamera.View {...props} isActive={isActive} />;
+    return scenes && <SceneView {...props} {...scenes} isActive={isActive} />;
   }
 
   return {

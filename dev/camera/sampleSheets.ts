@@ -20,6 +20,7 @@ export const SAMPLE_SHEETS: Record<string, SampleSheet> = {
   'Sample sheet': createStudentSheet(0),
   'Doubtful sheet': createStudentSheet(23, { answers: 'BDACEBADCEACBEDDAAAA', uncertainQuestions: [7] }),
   "Unknown student's sheet": createStudentSheet(22, { studentNumber: '00999' }),
+  'Sheet without a number': createStudentSheet(18, { studentNumber: '?????' }),
   'Same number, other answers': createStudentSheet(21, {
     studentNumber: SAMPLE_READING.studentNumber,
     answers: 'BDACEBADCEACBEDDCCAA',

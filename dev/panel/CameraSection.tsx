@@ -11,6 +11,7 @@ const FAULTS: { fault: CameraFault; label: string }[] = [
   { fault: 'denied', label: 'Camera denied' },
   { fault: 'notAsked', label: 'Camera not yet asked' },
   { fault: 'noCamera', label: 'No camera' },
+  { fault: 'interrupted', label: 'Camera interrupted' },
   { fault: 'error', label: 'Camera error' },
 ];
 

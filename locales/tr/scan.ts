@@ -11,11 +11,13 @@ export const scan: typeof english = {
     needsReview: 'Kaydedildi – incelenmeli',
     awaitingShutter: 'Hazır – düğmeye dokunun',
     alreadyRead: 'Zaten okundu – sıradaki kâğıt',
+    possiblyRead: 'Öncekine benziyor – yeniyse düğmeye dokunun',
     alreadyCorrected: 'Zaten okundu – düzeltmeler korundu',
     undone: 'Geri alındı – kâğıdı yeniden gösterin',
     skipped: 'Kaydedilmedi – kâğıdı yeniden gösterin',
     notRead: 'Okunamadı – dört köşeyi gösterin',
     paused: 'Okuma duraklatıldı',
+    interrupted: 'Kamera meşgul – diğer uygulamayı kapatın',
     formMismatch: 'Form türü sınavla uyuşmuyor',
     emptySheet: 'Boş kâğıt – kaydedilmedi',
     too_far: 'Çok uzak – yaklaşın',
@@ -51,12 +53,12 @@ export const scan: typeof english = {
   },
   card: {
     label: 'Sonuç',
-    counts: '{{correct}} doğru · {{wrong}} yanlış · {{blank}} boş',
+    counts: '{{correct}}\u00A0doğru · {{wrong}}\u00A0yanlış · {{blank}}\u00A0boş',
     net: '{{net}} net',
     replaced: 'Önceki sonucun yerini aldı',
     disputed: 'Farklı bir sonucun yerini aldı',
-    uncertain_one: '{{count}} belirsiz yanıt',
-    uncertain_other: '{{count}} belirsiz yanıt',
+    uncertain_one: '{{count}} belirsiz cevap',
+    uncertain_other: '{{count}} belirsiz cevap',
     suggestedGroup: '{{group}} grubu olabilir',
     storageFull: 'Sonuç kaydedilemedi – yer açın',
     saveFailed: 'Sonuç kaydedilemedi – yeniden deneyin',
@@ -73,7 +75,7 @@ export const scan: typeof english = {
   empty: {
     title: 'Boş kâğıt kaydedilsin mi?',
     message:
-      'Hiçbir yanıt işaretli değil. Kaydederseniz öğrenci sınava girmiş ve tüm soruları boş bırakmış sayılır.',
+      'Hiçbir cevap işaretli değil. Kaydederseniz öğrenci sınava girmiş ve tüm soruları boş bırakmış sayılır.',
     confirm: 'Boş olarak kaydet',
   },
   leave: {
@@ -101,7 +103,7 @@ export const scan: typeof english = {
       title: 'Kamera durdu',
       message: 'Başka bir uygulama kullanıyor olabilir. O uygulamayı kapatıp yeniden deneyin.',
     },
-    enterByHand: 'Yanıtları elle gir',
+    enterByHand: 'Cevapları elle gir',
   },
   guidance: {
     noClass: {

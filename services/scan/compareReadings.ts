@@ -12,8 +12,16 @@ export function isEmptySheet({ answers }: SheetReading): boolean {
   return [...answers].every((answer) => answer === BLANK_ANSWER);
 }
 
-export function countUnreadableMarks({ studentNumber, group }: SheetReading): number {
-  return [...studentNumber, group].filter((mark) => mark === UNREADABLE_MARK).length;
+function listIdentityMarks({ studentNumber, group }: SheetReading): string[] {
+  return [...studentNumber, group];
+}
+
+function hasReadableNumber({ studentNumber }: SheetReading): boolean {
+  return !studentNumber.includes(UNREADABLE_MARK);
+}
+
+export function countUnreadableMarks(reading: SheetReading): number {
+  return listIdentityMarks(reading).filter((mark) => mark === UNREADABLE_MARK).length;
 }
 
 export function hasSameIdentity(first: SheetReading, second: SheetReading): boolean {
@@ -24,18 +32,35 @@ export function hasSameIdentity(first: SheetReading, second: SheetReading): bool
   );
 }
 
-/** False when the template, a clearly read digit or at least three clear answers differ. */
-export function isSameSheet(first: SheetReading, second: SheetReading): boolean {
-  if (first.templateId !== second.templateId) return false;
-  const hasDifferingDigit = [...first.studentNumber].some((digit, index) => {
-    const otherDigit = second.studentNumber[index];
-    return digit !== otherDigit && digit !== UNREADABLE_MARK && otherDigit !== UNREADABLE_MARK;
-  });
-  const differingAnswers = [...first.answers].filter(
+/** Counts the questions that both reads are certain of, and answer differently. */
+export function countDifferingAnswers(first: SheetReading, second: SheetReading): number {
+  return [...first.answers].filter(
     (answer, index) =>
       answer !== second.answers[index] && !isUncertain(first, index) && !isUncertain(second, index),
+  ).length;
+}
+
+/** False when the template, a clearly read digit or group, or at least three clear answers differ. */
+export function canBeSameSheet(first: SheetReading, second: SheetReading): boolean {
+  if (first.templateId !== second.templateId) return false;
+  const otherMarks = listIdentityMarks(second);
+  const hasDifferingMark = listIdentityMarks(first).some(
+    (mark, index) => mark !== otherMarks[index] && ![mark, otherMarks[index]].includes(UNREADABLE_MARK),
   );
-  return !hasDifferingDigit && differingAnswers.length < MIN_DIFFERING_ANSWER_COUNT;
+  return !hasDifferingMark && countDifferingAnswers(first, second) < MIN_DIFFERING_ANSWER_COUNT;
+}
+
+/** `similar` can be either: a second read of the confirmed sheet, or a classmate's sheet laid on top of it. */
+export function compareSheets(
+  confirmed: SheetReading,
+  current: SheetReading,
+): 'same' | 'similar' | 'different' {
+  if (!canBeSameSheet(confirmed, current)) return 'different';
+  const hasDifferingAnswer = countDifferingAnswers(confirmed, current) > 0;
+  if (hasReadableNumber(confirmed) && hasReadableNumber(current))
+    return hasDifferingAnswer ? 'similar' : 'same';
+  // Without both numbers, only the answers tell two strong students apart.
+  return hasDifferingAnswer ? 'different' : 'similar';
 }
 
 /** Prefers a certain answer, then a mark to a blank, then the later read. */

@@ -5,10 +5,18 @@ import { undoResult } from '@/services/results/undoResult';
 import { getTest } from '@/services/tests/getTest';
 import type { AppContext } from '@/types/dependencies';
 import type { GrayFrame, SheetReading } from '@/types/reader';
-import type { Capture, FrameReader, SavedCard, ScanStatus, SheetSummary, TrackedFrame } from '@/types/scan';
+import type {
+  Capture,
+  FrameReader,
+  SavedCard,
+  ScanStatus,
+  SheetSummary,
+  TrackedFrame,
+  TrackingStatus,
+} from '@/types/scan';
 import type { Test } from '@/types/tests';
 
-import { isEmptySheet, isSameSheet } from './compareReadings';
+import { countDifferingAnswers, hasSameIdentity, isEmptySheet } from './compareReadings';
 import { playReadCues } from './playReadCues';
 import { type CaptureContext, hasDisputedResult, saveCapture, storeReviewPictures } from './saveCapture';
 import { createSheetTracker } from './sheetTracker';
@@ -69,8 +77,8 @@ export function createScanSession(
   let state: ScanState = { status: 'no_form', card: null, pending: null };
   let cardExpiresAt = 0;
   let lastSaved: { resultId: string; testId: string; reading: SheetReading } | null = null;
-  /** What became of the last confirmed sheet. It is the status while that sheet stays in view, after its card. */
-  let disposition: ScanStatus = 'alreadyRead';
+  /** Why the last confirmed sheet has no new result. It is the status while that sheet stays in view. */
+  let unsavedStatus: 'undone' | 'skipped' | 'alreadyCorrected' | null = null;
 
   function setState(changes: Partial<ScanState>): void {
     const { status, card, pending } = { ...state, ...changes };
@@ -82,7 +90,7 @@ export function createScanSession(
   function showSavedCard(card: SavedCard): void {
     const status = getCardStatus(card);
     cardExpiresAt = clock.now() + CARD_DURATION_MS;
-    disposition = 'alreadyRead';
+    unsavedStatus = null;
     setState({ status, card, pending: null });
     playReadCues(context, status === 'readOk' ? 'clean' : 'flagged');
   }
@@ -107,14 +115,15 @@ export function createScanSession(
 
   /** After Edit the sheet is often still on the desk, and reading it again would undo the corrections. */
   function isCorrectedSheet(test: Test, reading: SheetReading): boolean {
-    if (lastSaved?.testId !== test.id || !isSameSheet(lastSaved.reading, reading)) return false;
+    if (lastSaved?.testId !== test.id || !hasSameIdentity(lastSaved.reading, reading)) return false;
+    if (countDifferingAnswers(lastSaved.reading, reading) > 0) return false;
     return getResult(database, lastSaved.resultId)?.isEdited ?? false;
   }
 
   function receiveSheet(test: Test, { capture, trigger }: NonNullable<TrackedFrame['confirmed']>): void {
     const sheet = { test, capture, summary: summarizeReading(database, test, capture.reading) };
     if (trigger === 'lock' && isCorrectedSheet(test, capture.reading)) {
-      disposition = 'alreadyCorrected';
+      unsavedStatus = 'alreadyCorrected';
     } else if (trigger === 'shutter' && isEmptySheet(capture.reading)) {
       setState({ card: null, pending: { ...sheet, stage: 'askingEmpty' } });
     } else if (trigger === 'shutter' && sheet.summary.earlierResult) {
@@ -124,10 +133,16 @@ export function createScanSession(
     }
   }
 
-  function showStatus({ status }: TrackedFrame): void {
+  function getStatus(test: Test, card: SavedCard | null, status: TrackingStatus): ScanStatus {
+    if (status !== 'alreadyRead' && status !== 'possiblyRead') return status;
+    if (card) return getCardStatus(card);
+    // After a switch of test, the sheet in view has a result only in the previous one.
+    return unsavedStatus ?? (lastSaved?.testId === test.id ? status : 'skipped');
+  }
+
+  function showStatus(test: Test, { status }: TrackedFrame): void {
     const card = clock.now() < cardExpiresAt ? state.card : null;
-    if (status === 'alreadyRead') setState({ card, status: card ? getCardStatus(card) : disposition });
-    else setState({ card, status });
+    setState({ card, status: getStatus(test, card, status) });
   }
 
   return {
@@ -143,7 +158,7 @@ export function createScanSession(
         mode: isPaused || state.pending ? 'paused' : readingMode,
       });
       if (trackedFrame.confirmed) receiveSheet(test, trackedFrame.confirmed);
-      if (state.pending?.stage !== 'saving') showStatus(trackedFrame);
+      if (state.pending?.stage !== 'saving') showStatus(test, trackedFrame);
       return trackedFrame;
     },
     pressShutter: tracker.pressShutter,
@@ -160,12 +175,12 @@ export function createScanSession(
     },
     discardPending() {
       if (!state.pending || state.pending.stage === 'saving') return;
-      disposition = 'skipped';
+      unsavedStatus = 'skipped';
       setState({ pending: null });
     },
     undo(resultId) {
       undoResult(database, resultId);
-      if (lastSaved?.resultId === resultId) disposition = 'undone';
+      if (lastSaved?.resultId === resultId) unsavedStatus = 'undone';
       if (state.card?.resultId === resultId) setState({ card: null });
     },
     restart() {

@@ -2,13 +2,16 @@
 import type { Corners, RejectionReason } from '@/types/reader';
 import type { Capture } from '@/types/scan';
 
-import { countUnreadableMarks, hasSameIdentity, isSameSheet, mergeReadings } from './compareReadings';
+import { canBeSameSheet, countUnreadableMarks, hasSameIdentity, mergeReadings } from './compareReadings';
 
 export const LOCK_DURATION_MS = 600;
 /** Skips the lock's first frame, which is the most likely to be blurred by motion. */
 const FIRST_READ_DELAY_MS = 50;
 /** Every second frame, which leaves the JS thread free for touches. */
 const READ_INTERVAL_MS = 150;
+/** A sheet that has lain this long is read less often, to save the battery of a phone on a stand. */
+const IDLE_DELAY_MS = 5000;
+const IDLE_READ_INTERVAL_MS = 350;
 /** A read this close to the lock's end could still be running then, and delay the final one. */
 const FINAL_READ_GAP_MS = 200;
 /** How much longer to wait for a digit or group that one read saw clearly and the others did not. */
@@ -52,6 +55,7 @@ export function getLockProgress(lock: SheetLock, now: number): number {
 
 /** One read always falls on the lock's end, so that what is saved is the sheet in view then. */
 function scheduleNextRead({ startedAt }: SheetLock, now: number): number {
+  if (now - startedAt >= IDLE_DELAY_MS) return now + IDLE_READ_INTERVAL_MS;
   const endsAt = startedAt + LOCK_DURATION_MS;
   const nextReadAt = now + READ_INTERVAL_MS;
   return now < endsAt && nextReadAt > endsAt - FINAL_READ_GAP_MS ? endsAt : nextReadAt;
@@ -63,7 +67,7 @@ export function addRejection(lock: SheetLock, rejectionReason: RejectionReason, 
 
 /** A capture of another sheet starts a new lock, even when the markers have not moved. */
 export function addCapture(lock: SheetLock, capture: Capture, now: number): SheetLock {
-  const isContinued = lock.captures.every(({ reading }) => isSameSheet(reading, capture.reading));
+  const isContinued = lock.captures.every(({ reading }) => canBeSameSheet(reading, capture.reading));
   const currentLock = isContinued ? lock : startLock(capture.corners, now);
   return {
     ...currentLock,

@@ -3,7 +3,7 @@ import type { TemplateId } from '@/types/forms';
 import type { Corners, FrameAnalysis, GrayFrame, SheetReading } from '@/types/reader';
 import type { FrameReader, TrackedFrame, TrackingStatus } from '@/types/scan';
 
-import { isEmptySheet, isSameSheet } from './compareReadings';
+import { compareSheets, isEmptySheet } from './compareReadings';
 import {
   addCapture,
   addRejection,
@@ -20,6 +20,7 @@ const LEAVING_DURATION_MS = 180;
 const WARM_UP_DURATION_MS = 1500;
 const SHUTTER_TIMEOUT_MS = 1500;
 const NOT_READ_STATUS_DURATION_MS = 2000;
+const LOCKED_STATUSES: TrackingStatus[] = ['awaitingShutter', 'alreadyRead', 'possiblyRead'];
 
 export interface TrackingOptions {
   templateId: TemplateId;
@@ -61,10 +62,19 @@ export function createSheetTracker(reader: FrameReader, clock: Clock): SheetTrac
     }
   }
 
+  /** Returns null when reading is of a new sheet. */
+  function getRepeatStatus(reading: SheetReading | undefined): 'alreadyRead' | 'possiblyRead' | null {
+    if (!confirmedReading) return null;
+    const comparison = compareSheets(confirmedReading, reading ?? confirmedReading);
+    if (comparison === 'different') return null;
+    return comparison === 'same' ? 'alreadyRead' : 'possiblyRead';
+  }
+
   function getLockStatus(currentLock: SheetLock, options: TrackingOptions, now: number): TrackingStatus {
     if (currentLock.rejectionReason) return currentLock.rejectionReason;
     const reading = currentLock.captures.at(-1)?.reading;
-    if (confirmedReading && (!reading || isSameSheet(reading, confirmedReading))) return 'alreadyRead';
+    const repeatStatus = getRepeatStatus(reading);
+    if (repeatStatus) return repeatStatus;
     if (!reading) return 'holdStill';
     if (reading.templateId !== options.templateId) return 'formMismatch';
     if (isEmptySheet(reading)) return 'emptySheet';
@@ -80,6 +90,8 @@ export function createSheetTracker(reader: FrameReader, clock: Clock): SheetTrac
     const capture = confirmLatestCapture(currentLock, now);
     if (!capture || capture.reading.templateId !== options.templateId) return null;
     if (now < shutterDeadline) return { capture, trigger: 'shutter' };
+    // The merged reading differs from the confirmed one only where both of its reads do.
+    if (getRepeatStatus(capture.reading)) return null;
     const isDue = getLockProgress(currentLock, now) === 1;
     return isDue && getLockStatus(currentLock, options, now) === 'holdStill'
       ? { capture, trigger: 'lock' }
@@ -136,7 +148,7 @@ export function createSheetTracker(reader: FrameReader, clock: Clock): SheetTrac
       }
 
       const status = getStatus(frame, analysis, options, now);
-      const isLocked = status === 'awaitingShutter' || status === 'alreadyRead';
+      const isLocked = LOCKED_STATUSES.includes(status);
       const lockProgress = lock && status === 'holdStill' ? getLockProgress(lock, now) : Number(isLocked);
       return { analysis, corners, lockProgress, status, confirmed };
     },

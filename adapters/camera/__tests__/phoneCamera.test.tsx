@@ -109,6 +109,7 @@ describe('the view', () => {
       exposureEv: 0,
       isTorchOn: false,
       onFrame: jest.fn(),
+      onInterruption: jest.fn(),
       onError: jest.fn(),
       ...overrides,
     };
@@ -235,6 +236,24 @@ describe('the view', () => {
     for (const callbackName of callbackNames) await emitEvent(callbackName);
 
     expect(setTorchMode.mock.calls).toEqual([['on'], ['on']]);
+  });
+
+  test.each([
+    ['video-device-in-use-by-another-client', 1],
+    ['unknown', 1],
+    ['video-device-not-available-in-background', 0],
+  ])('reports an interruption with reason %s %d times', (reason, expectedCallCount) => {
+    const { onInterruption } = renderView();
+
+    mockLibrary.cameraProps.onInterruptionStarted(reason);
+
+    expect(onInterruption).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  test('allows vibration while the camera runs', () => {
+    renderView();
+
+    expect(mockLibrary.cameraProps.allowHapticsAndSystemSoundsPlayback).toBe(true);
   });
 
   test('leaves alone the controls that the device lacks', async () => {

@@ -53,6 +53,9 @@ export const scenarios: Scenario[] = [
       await captureCard(preview, 'Sheet without a valid group', () => capture('scan-group-missing'));
       await captureCard(preview, 'Same number, other answers', () => capture('scan-replaced'));
       await capture('scan-recent');
+      await preview.pressPanelButtons('Sheet without a number');
+      await preview.getByText(t('scan.status.possiblyRead')).waitFor();
+      await capture('scan-possibly-read');
       await preview.pressPanelButtons('40-question sheet');
       await preview.getByText(t('scan.status.formMismatch')).waitFor();
       await capture('scan-form-mismatch');
@@ -90,6 +93,7 @@ export const scenarios: Scenario[] = [
       await capture('scan-empty-dialog');
       await preview.tap(t('common.cancel'));
       for (const [label, name] of [
+        ['Camera interrupted', 'scan-interrupted'],
         ['Camera not yet asked', 'scan-not-asked'],
         ['Camera denied', 'scan-denied'],
         ['No camera', 'scan-no-camera'],

@@ -2,38 +2,12 @@ import { createSampleReading, SAMPLE_KEY, SAMPLE_READING } from '@/dev/sample/sa
 import { updateSettings } from '@/services/settings/settings';
 import { getTest } from '@/services/tests/getTest';
 import { createTest } from '@/services/tests/saveTest';
-import {
-  createLockFrames,
-  createSheetFrame,
-  DESK_FRAME,
-  LEAVING_FRAMES,
-} from '@/test/support/scriptedFrames';
+import { createLockFrames, createSheetFrame, DESK_FRAME } from '@/test/support/scriptedFrames';
 
-import { flushEventLoop, setUpSession } from './setUpSession';
+import { createScanFrames, listStatuses, setUpSession } from './setUpSession';
 
 const SHEET = createSheetFrame(SAMPLE_READING);
 const LOCK = createLockFrames(SAMPLE_READING);
-const MANUAL = { isAutoRead: false };
-
-function createScanFrames(changes = {}) {
-  return [...LEAVING_FRAMES, ...createLockFrames({ ...SAMPLE_READING, ...changes })];
-}
-
-function listStatuses({ listResults }) {
-  return listResults().map(({ status }) => status);
-}
-
-async function pressShutter({ session, play }, changes = {}) {
-  await play(LEAVING_FRAMES, MANUAL);
-  session.pressShutter();
-  return play(createLockFrames({ ...SAMPLE_READING, ...changes }), MANUAL);
-}
-
-async function acceptPending({ session }) {
-  session.acceptPending();
-  await flushEventLoop();
-  return session.getState();
-}
 
 describe('auto mode', () => {
   test('the card shows the student and the stored score', async () => {
@@ -132,6 +106,16 @@ describe('auto mode', () => {
     expect(database.getAll('SELECT test_id FROM results')).toEqual([{ test_id: sampleTest.id }]);
   });
 
+  test('does not call the sheet in view already read after a switch of test', async () => {
+    const { play, context, database, sampleTest } = await setUpSession();
+    const otherTest = getTest(database, createTest(context, sampleTest));
+    await play(LOCK);
+
+    const { status } = await play(Array(30).fill(SHEET), { test: otherTest });
+
+    expect(status).toBe('skipped');
+  });
+
   test('keeps the corrections when the camera returns to the edited sheet', async () => {
     const { play, session, database, listResults } = await setUpSession();
     await play(LOCK);
@@ -142,6 +126,26 @@ describe('auto mode', () => {
 
     expect(status).toBe('alreadyCorrected');
     expect(listResults()).toHaveLength(1);
+  });
+
+  test("saves a classmate's sheet with the same answers as an edited sheet without a number", async () => {
+    const { play, database, listResults } = await setUpSession();
+    await play(createScanFrames({ studentNumber: '?????' }));
+    database.run('UPDATE results SET is_edited = 1');
+
+    await play(createScanFrames({ studentNumber: '00124' }));
+
+    expect(listResults()).toMatchObject([{ rawNumber: '?????' }, { rawNumber: '00124' }]);
+  });
+
+  test('offers the shutter once the card of a sheet without a number has gone', async () => {
+    const { play } = await setUpSession();
+
+    const { status } = await play(
+      Array(30).fill(createSheetFrame({ ...SAMPLE_READING, studentNumber: '?????' })),
+    );
+
+    expect(status).toBe('possiblyRead');
   });
 
   test('reports a failed save when the test was deleted', async () => {
@@ -180,93 +184,5 @@ describe('Undo', () => {
     session.undo(previousCard.resultId);
 
     expect(session.getState().card).toBe(currentCard);
-  });
-});
-
-describe('the shutter', () => {
-  test('saves a first result without a question', async () => {
-    const fixture = await setUpSession();
-
-    await pressShutter(fixture);
-
-    expect(listStatuses(fixture)).toEqual(['active']);
-  });
-
-  test('asks before it replaces a result', async () => {
-    const fixture = await setUpSession();
-    await pressShutter(fixture);
-
-    const { pending } = await pressShutter(fixture);
-
-    expect(pending.stage).toBe('askingReplace');
-    expect(listStatuses(fixture)).toEqual(['active']);
-  });
-
-  test('replaces the result when the teacher accepts, once for a double tap', async () => {
-    const fixture = await setUpSession();
-    await pressShutter(fixture);
-    await pressShutter(fixture);
-
-    fixture.session.acceptPending();
-    await acceptPending(fixture);
-
-    expect(listStatuses(fixture)).toEqual(['superseded', 'active']);
-  });
-
-  test('a declined sheet is not saved by auto-read while it stays in view', async () => {
-    const fixture = await setUpSession();
-    await pressShutter(fixture);
-    await pressShutter(fixture);
-
-    fixture.session.discardPending();
-
-    expect((await fixture.play([...LOCK, ...LOCK])).status).toBe('skipped');
-    expect(listStatuses(fixture)).toEqual(['active']);
-  });
-
-  test('asks about an empty sheet, and then about replacing', async () => {
-    const fixture = await setUpSession();
-    await pressShutter(fixture);
-
-    expect((await pressShutter(fixture, { answers: '-'.repeat(20) })).pending.stage).toBe('askingEmpty');
-    expect((await acceptPending(fixture)).pending.stage).toBe('askingReplace');
-  });
-});
-
-describe('with a full disk', () => {
-  async function setUpFailedSave() {
-    const fixture = await setUpSession();
-    fixture.faultStore.update({ isDiskFull: true });
-    await fixture.play(LOCK);
-    return fixture;
-  }
-
-  test('the unsaved card stays', async () => {
-    const { play } = await setUpFailedSave();
-
-    const { pending } = await play(Array(50).fill(DESK_FRAME));
-
-    expect(pending).toMatchObject({ stage: 'storageFull', summary: { student: { number: '00123' } } });
-  });
-
-  test('auto-read pauses', async () => {
-    const { play, faultStore, listResults } = await setUpFailedSave();
-    faultStore.update({ isDiskFull: false });
-
-    const { status } = await play(createScanFrames(createSampleReading(1)));
-
-    expect(status).toBe('paused');
-    expect(listResults()).toEqual([]);
-  });
-
-  test('Retry saves the sheet after it has left the frame and the app was in the background', async () => {
-    const fixture = await setUpFailedSave();
-    await fixture.play(LEAVING_FRAMES);
-    fixture.session.restart();
-    fixture.faultStore.update({ isDiskFull: false });
-
-    await acceptPending(fixture);
-
-    expect(fixture.listResults()).toMatchObject([{ rawNumber: '00123' }]);
   });
 });

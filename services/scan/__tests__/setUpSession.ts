@@ -1,15 +1,29 @@
 import { createFaultStore, injectFaults } from '@/dev/fakes/faults';
-import { loadSampleClass } from '@/dev/sample/sampleData';
+import { loadSampleClass, SAMPLE_READING } from '@/dev/sample/sampleData';
 import { createNodeStorage } from '@/scripts/support/createNodeStorage';
 import { openDatabase } from '@/services/database/openDatabase';
 import { listTestResults } from '@/services/results/resultQueries';
 import { getTest } from '@/services/tests/getTest';
-import { createManualClock, FRAME_INTERVAL_MS, scriptedReader } from '@/test/support/scriptedFrames';
+import {
+  createLockFrames,
+  createManualClock,
+  FRAME_INTERVAL_MS,
+  LEAVING_FRAMES,
+  scriptedReader,
+} from '@/test/support/scriptedFrames';
 
 import { createScanSession } from '../scanSession';
 
 export function flushEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+export function createScanFrames(changes = {}) {
+  return [...LEAVING_FRAMES, ...createLockFrames({ ...SAMPLE_READING, ...changes })];
+}
+
+export function listStatuses({ listResults }) {
+  return listResults().map(({ status }) => status);
 }
 
 /** A session on real SQLite with the sample class. play delivers scripted frames, ten a second. */

@@ -15,6 +15,7 @@ import { createSheetTracker } from '../sheetTracker';
 const SHEET = createSheetFrame(SAMPLE_READING);
 const LOCK = createLockFrames(SAMPLE_READING);
 const EMPTY_ANSWERS = '-'.repeat(20);
+const ONE_ANSWER_CHANGED = `C${SAMPLE_READING.answers.slice(1)}`;
 
 function createVariant(changes) {
   return createSheetFrame({ ...SAMPLE_READING, ...changes });
@@ -24,9 +25,9 @@ function repeatFrame(frame, count) {
   return Array(count).fill(frame);
 }
 
-function setUp() {
+function setUp(reader = scriptedReader) {
   const clock = createManualClock();
-  const tracker = createSheetTracker(scriptedReader, clock);
+  const tracker = createSheetTracker(reader, clock);
   function play(frames, mode = 'auto') {
     const trackedFrames = frames.map((frame) => {
       clock.advance(FRAME_INTERVAL_MS);
@@ -91,7 +92,7 @@ describe('the lock', () => {
   });
 
   test('marks a question uncertain when the two reads differ on it', () => {
-    const lastFrame = createVariant({ answers: `C${SAMPLE_READING.answers.slice(1)}` });
+    const lastFrame = createVariant({ answers: ONE_ANSWER_CHANGED });
 
     expect(setUp().play(LOCK.with(6, lastFrame)).readings[0].uncertainQuestions).toEqual([1]);
   });
@@ -132,8 +133,6 @@ describe('after a confirmed sheet', () => {
     ['one frame is dropped', [DESK_FRAME, ...LOCK, ...LOCK]],
     ['it is moved within the frame', repeatFrame(createSheetFrame(SAMPLE_READING, { x: 90, y: 90 }), 20)],
     ['a hand covers its bubbles', [...repeatFrame(createRefusedFrame('covered'), 10), ...LOCK]],
-    ['a digit becomes unreadable', repeatFrame(createVariant({ studentNumber: '0012?' }), 20)],
-    ['two answers differ', repeatFrame(createVariant({ answers: 'BDACEBADCEACAAAA--AA' }), 20)],
     [
       'three uncertain answers differ',
       repeatFrame(createVariant({ answers: 'BDACEBADCEACAAAA-AAA', uncertainQuestions: [18, 19, 20] }), 20),
@@ -142,12 +141,24 @@ describe('after a confirmed sheet', () => {
     expect(setUpConfirmed().play(frames)).toMatchObject({ status: 'alreadyRead', readings: [] });
   });
 
+  test.each([
+    ['a digit is unreadable', { studentNumber: '0012?' }],
+    ['two answers differ', { answers: 'BDACEBADCEACAAAA--AA' }],
+  ])('reports possiblyRead, and reads nothing, when %s', (_description, changes) => {
+    expect(setUpConfirmed().play(repeatFrame(createVariant(changes), 20))).toMatchObject({
+      status: 'possiblyRead',
+      readings: [],
+    });
+  });
+
   test('reads it again once its markers have left the frame', () => {
     expect(setUpConfirmed().play([...LEAVING_FRAMES, ...LOCK]).readings).toHaveLength(1);
   });
 
   test.each([
     ['a digit', { studentNumber: '00124' }],
+    ['its group', { group: 'B' }],
+    ['one answer and an unreadable digit', { studentNumber: '0012?', answers: ONE_ANSWER_CHANGED }],
     ['three answers', { answers: 'BDACEBADCEACAAAA-AAA' }],
   ])('reads a sheet laid on top that differs in %s', (_description, changes) => {
     expect(setUpConfirmed().play(repeatFrame(createVariant(changes), 10)).readings).toMatchObject([changes]);
@@ -168,6 +179,44 @@ describe('after a confirmed sheet', () => {
 
     expect(play(LOCK).readings).toHaveLength(1);
   });
+});
+
+describe('after a confirmed sheet without a number', () => {
+  const UNNUMBERED_SHEET = createVariant({ studentNumber: '?????' });
+
+  function setUpConfirmed() {
+    const fixture = setUp();
+    fixture.play(repeatFrame(UNNUMBERED_SHEET, 7));
+    return fixture;
+  }
+
+  test.each(['?????', '00124'])('reads a sheet numbered %s that differs in one answer', (studentNumber) => {
+    const changes = { studentNumber, answers: ONE_ANSWER_CHANGED, uncertainQuestions: [] };
+
+    expect(setUpConfirmed().play(repeatFrame(createVariant(changes), 20)).readings).toMatchObject([changes]);
+  });
+
+  test('does not take one differing read for another sheet', () => {
+    const misreadFrame = createVariant({ studentNumber: '?????', answers: ONE_ANSWER_CHANGED });
+    const frames = [...repeatFrame(misreadFrame, 2), ...repeatFrame(UNNUMBERED_SHEET, 10)];
+
+    expect(setUpConfirmed().play(frames).readings).toEqual([]);
+  });
+
+  test('reports possiblyRead for a sheet with the same answers', () => {
+    expect(setUpConfirmed().play(repeatFrame(UNNUMBERED_SHEET, 10)).status).toBe('possiblyRead');
+  });
+});
+
+test('reads a sheet that has been idle for 5 s only on every fourth frame', () => {
+  const readSheet = jest.fn(scriptedReader.readSheet);
+  const { play } = setUp({ ...scriptedReader, readSheet });
+  play(repeatFrame(SHEET, 60));
+  readSheet.mockClear();
+
+  play(repeatFrame(SHEET, 40));
+
+  expect(readSheet).toHaveBeenCalledTimes(10);
 });
 
 describe('manual mode', () => {
