@@ -84,6 +84,24 @@ describe('Result detail', () => {
   });
 });
 
+test('Review shows what each sheet of a dispute has in a differing question', async () => {
+  await openTest([{ answers: `-${SAMPLE_KEY.slice(1)}` }, { answers: SAMPLE_KEY }]);
+
+  await pressText('1 to review');
+
+  expect(screen.getByText('Question 1: Blank')).toBeOnTheScreen();
+  expect(screen.getByText('Question 1: B')).toBeOnTheScreen();
+});
+
+test('Review suggests the student who already has the answers of an unknown sheet', async () => {
+  await openTest([{ studentNumber: '0012?' }, {}]);
+
+  await pressText('1 to review');
+
+  expect(screen.getByText(/^Scanned twice\?/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Işıl Deneme' })).toBeOnTheScreen();
+});
+
 test('a double tap in Review resolves one item', async () => {
   const { listResults } = await openTest([{ uncertainQuestions: [1, 2] }]);
   await pressText('2 to review');

@@ -107,7 +107,7 @@ export function ScoreCard({ details, onChangeStudent, onChangeGroup }: ScoreCard
       <Row style={styles.identity}>
         {student ? <InitialsDisc name={student.name} /> : <Disc icon="help" tone="warning" />}
         <View style={styles.names}>
-          <Text role="heading" variant="rowTitle">
+          <Text role="heading" variant="rowTitle" numberOfLines={3}>
             {student?.name ?? t('common.unknownStudent')}
           </Text>
           <Text variant="metadata" color="textSecondary">

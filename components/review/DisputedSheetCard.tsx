@@ -18,6 +18,7 @@ import type { ResultDetails } from '@/services/results/resultDetails';
 
 interface DisputedSheetCardProps {
   details: ResultDetails;
+  differingMarks: string[];
   onKeep(): void;
   onGive(): void;
 }
@@ -25,6 +26,7 @@ interface DisputedSheetCardProps {
 /** One of the two sheets of a dispute. */
 export function DisputedSheetCard({
   details: { result, pictures },
+  differingMarks,
   onKeep,
   onGive,
 }: DisputedSheetCardProps): ReactElement {
@@ -58,6 +60,13 @@ export function DisputedSheetCard({
         </View>
         <Icon name="chevron-forward" size={18} color="outline" />
       </Touchable>
+      {differingMarks.length > 0 && (
+        <Row isWrapping>
+          {differingMarks.map((mark) => (
+            <Badge key={mark} label={mark} tone="warning" />
+          ))}
+        </Row>
+      )}
       <IdentityPicture pictures={pictures} />
       <Row isWrapping isStretched>
         {actions.map((action) => (

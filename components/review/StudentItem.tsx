@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import type { Candidate } from '@/services/results/candidates';
+import { findRescanCandidate } from '@/services/review/findRescanCandidate';
 import { rankCandidates } from '@/services/review/rankCandidates';
 
 import { ItemHeading } from './ItemHeading';
@@ -22,7 +23,10 @@ type Overlay = { kind: 'student'; conflict?: Candidate } | { kind: 'delete' };
 export function StudentItem({ details, onResolve }: ItemProps): ReactElement {
   const { t } = useLocale();
   const { result, pictures } = details;
-  const suggestions = useQuery(rankCandidates, result.testId, result.rawNumber).slice(0, SUGGESTION_COUNT);
+  const rescanCandidate = useQuery(findRescanCandidate, result.testId, result.rawNumber, result.answers);
+  const suggestions = useQuery(rankCandidates, result.testId, result.rawNumber)
+    .filter(({ studentId }) => studentId !== rescanCandidate?.studentId)
+    .slice(0, SUGGESTION_COUNT);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
@@ -42,8 +46,13 @@ export function StudentItem({ details, onResolve }: ItemProps): ReactElement {
       <SheetLink details={details} />
       <ItemHeading title={t('review.student.title')} />
       <IdentityPicture pictures={pictures} missingMessage={t('review.student.noPicture')} />
+      {rescanCandidate && (
+        <RowGroup title={t('review.student.sameAnswers')}>
+          <CandidateRow candidate={rescanCandidate} onSelect={selectSuggestion} />
+        </RowGroup>
+      )}
       {suggestions.length > 0 && (
-        <RowGroup>
+        <RowGroup title={rescanCandidate ? t('review.student.otherStudents') : undefined}>
           {suggestions.map((candidate) => (
             <CandidateRow key={candidate.studentId} candidate={candidate} onSelect={selectSuggestion} />
           ))}

@@ -13,7 +13,7 @@ export const results = {
   group: 'Group',
   changeGroup: 'Change group',
   chooseGroup: 'Choose the group',
-  counts: '{{correctCount}} correct · {{wrongCount}} wrong · {{blankCount}} blank',
+  counts: '{{correctCount}}\u00a0correct · {{wrongCount}}\u00a0wrong · {{blankCount}}\u00a0blank',
   notice: {
     unknownStudent: 'The number was read as {{number}}. This score counts once the sheet has its student.',
     groupMissing: 'The sheet is scored once you set its group.',
@@ -33,7 +33,7 @@ export const results = {
   answers: {
     title: 'Answers',
     keyHint: 'A green ring shows the key.',
-    hint: 'Tap an option to correct the answer, or a question’s number for more.',
+    hint: 'Tap an option to correct it, or the number for blank or several marks.',
     option: 'Question {{number}}, {{letter}}',
     row: 'Question {{number}}: {{summary}}',
     key: 'Key {{letters}}',
@@ -89,7 +89,7 @@ export const results = {
   },
   manualEntry: {
     title: 'Enter a sheet',
-    hint: 'Tap what the student marked. Tap it again for blank, or a question’s number for more.',
+    hint: 'Tap what the student marked, and again to clear it. For several marks, tap the number.',
     answeredCount: '{{answeredCount}} of {{questionCount}} answered',
     save: 'Save result',
     studentRequired: 'Choose whose sheet this is',

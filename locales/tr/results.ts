@@ -15,7 +15,7 @@ export const results: typeof english = {
   group: 'Grup',
   changeGroup: 'Grubu değiştir',
   chooseGroup: 'Grubu seçin',
-  counts: '{{correctCount}} doğru · {{wrongCount}} yanlış · {{blankCount}} boş',
+  counts: '{{correctCount}}\u00a0doğru · {{wrongCount}}\u00a0yanlış · {{blankCount}}\u00a0boş',
   notice: {
     unknownStudent: 'Numara {{number}} olarak okundu. Öğrencisi seçilince bu puan sıralamaya girer.',
     groupMissing: 'Grubu seçtiğinizde kâğıt puanlanır.',
@@ -36,7 +36,7 @@ export const results: typeof english = {
   answers: {
     title: 'Cevaplar',
     keyHint: 'Yeşil halka doğru cevabı gösterir.',
-    hint: 'Düzeltmek için seçeneğe, diğer durumlar için soru numarasına dokunun.',
+    hint: 'Düzeltmek için seçeneğe, boş veya çift işaret için soru numarasına dokunun.',
     option: '{{number}}. soru, {{letter}}',
     row: '{{number}}. soru: {{summary}}',
     key: 'Anahtar {{letters}}',
@@ -77,7 +77,7 @@ export const results: typeof english = {
     answer: '{{number}}. soru: {{answer}}',
     group: '{{group}} grubu seçildi',
     student: 'Kâğıdın sahibi: {{name}}',
-    keep: 'Bir kâğıt tutuldu, diğeri silindi',
+    keep: 'Seçilen kâğıt kaldı, diğeri silindi',
     delete: 'Sonuç silindi',
     scoreChange: 'Puan {{previousScore}} → {{score}}',
     undoExpired: 'Bu işlem artık geri alınamaz',
@@ -92,7 +92,7 @@ export const results: typeof english = {
   },
   manualEntry: {
     title: 'Elle kâğıt girişi',
-    hint: 'Öğrencinin işaretine dokunun. Boş bırakmak için yeniden, diğer durumlar için soru numarasına dokunun.',
+    hint: 'İşaretli seçeneğe dokunun; yeniden dokununca silinir. Çift işaret için soru numarasına dokunun.',
     answeredCount: '{{answeredCount}} / {{questionCount}} cevaplandı',
     save: 'Sonucu kaydet',
     studentRequired: 'Kâğıdın kime ait olduğunu seçin',

@@ -171,4 +171,28 @@ const reviewScenario: Scenario = {
   },
 };
 
-export const scenarios: Scenario[] = [detailScenario, flagsScenario, manualEntryScenario, reviewScenario];
+const rescanScenario: Scenario = {
+  isDense: true,
+  seed(storage) {
+    const testId = seedTest(storage);
+    saveReading(storage, testId, { ...SAMPLE_READING, studentNumber: '0012?' });
+    saveReading(storage, testId, { ...SAMPLE_READING, answers: `-*${SAMPLE_READING.answers.slice(2)}` });
+    saveReading(storage, testId, SAMPLE_READING);
+  },
+  async run(preview, capture) {
+    const { t } = preview;
+    await openTest(preview);
+    await tapText(preview, t('common.reviewCount', { count: 2 }));
+    await capture('review-student-rescanned');
+    await tapText(preview, t('review.skip'));
+    await capture('review-dispute-rescanned');
+  },
+};
+
+export const scenarios: Scenario[] = [
+  detailScenario,
+  flagsScenario,
+  manualEntryScenario,
+  reviewScenario,
+  rescanScenario,
+];
