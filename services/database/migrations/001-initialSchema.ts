@@ -104,6 +104,15 @@ BEGIN
   DELETE FROM stored_participants WHERE test_id = OLD.test_id;
 END;
 
+-- Either result of an open dispute can be a classmate's, so both outlive the student. Each gains the
+-- unknown student's flag, as in gradeSheet.
+CREATE TRIGGER release_disputed_results BEFORE DELETE ON students
+BEGIN
+  UPDATE results SET student_id = NULL, status = 'active', flag_count = flag_count + 1
+  WHERE student_id = OLD.id AND status <> 'superseded'
+    AND test_id IN (SELECT test_id FROM results WHERE student_id = OLD.id AND status = 'disputed');
+END;
+
 -- Who takes each test: its classes' students until the first result, and the stored list from then on.
 CREATE VIEW participants AS
   SELECT test_id, student_id, class_id FROM stored_participants
