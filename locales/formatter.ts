@@ -15,6 +15,8 @@ export interface Formatter {
   formatDateTime(timestamp: number): string;
   /** Alphabetical order, with "9-A" before "10-A". */
   compareNames(first: string, second: string): number;
+  /** In the order of compareNames: "9-A, 10-A". */
+  formatNames(names: string[]): string;
 }
 
 // Numbers are formatted without Intl, each call of which crosses into Java on Android.
@@ -45,5 +47,6 @@ export function createFormatter(language: Language): Formatter {
     formatDate: (calendarDate) => dateFormat.format(new Date(`${calendarDate}T00:00:00Z`)),
     formatDateTime: (timestamp) => dateTimeFormat.format(timestamp),
     compareNames: (first, second) => collator.compare(first, second),
+    formatNames: (names) => [...names].sort((first, second) => collator.compare(first, second)).join(', '),
   };
 }

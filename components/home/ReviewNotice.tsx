@@ -7,14 +7,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLocale } from '@/hooks/useLocale';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { listReviewQueues, type ReviewQueue, type ReviewTotals } from '@/services/home/reviewQueues';
+import { listReviewQueues, type ReviewTotals } from '@/services/home/reviewQueues';
+import type { TestSummary } from '@/services/tests/testSummaries';
 
 /** Opens the only queue at once, and otherwise asks which. */
 export function ReviewNotice({ totals }: { totals: ReviewTotals }): ReactElement {
   const navigation = useStackNavigation();
   const { database } = useAppContext();
-  const { t, formatDate } = useLocale();
-  const [offeredQueues, setOfferedQueues] = useState<ReviewQueue[] | null>(null);
+  const { t, formatDate, formatNames } = useLocale();
+  const [offeredQueues, setOfferedQueues] = useState<TestSummary[] | null>(null);
 
   function openQueue(testId: string): void {
     setOfferedQueues(null);
@@ -23,7 +24,7 @@ export function ReviewNotice({ totals }: { totals: ReviewTotals }): ReactElement
 
   function chooseQueue(): void {
     const queues = listReviewQueues(database);
-    if (queues.length === 1) openQueue(queues[0].testId);
+    if (queues.length === 1) openQueue(queues[0].id);
     else setOfferedQueues(queues);
   }
 
@@ -39,12 +40,16 @@ export function ReviewNotice({ totals }: { totals: ReviewTotals }): ReactElement
       {offeredQueues && (
         <BottomSheet title={t('home.chooseReviewTest')} onClose={() => setOfferedQueues(null)}>
           <RowGroup>
-            {offeredQueues.map(({ testId, testName, date, itemCount }) => (
+            {offeredQueues.map(({ id, name, classNames, date, reviewItemCount }) => (
               <ActionRow
-                key={testId}
-                title={testName}
-                detail={`${formatDate(date)} · ${t('common.reviewCount', { count: itemCount })}`}
-                onPress={() => openQueue(testId)}
+                key={id}
+                title={name}
+                detail={[
+                  formatNames(classNames),
+                  formatDate(date),
+                  t('common.reviewCount', { count: reviewItemCount }),
+                ].join(' · ')}
+                onPress={() => openQueue(id)}
               />
             ))}
           </RowGroup>

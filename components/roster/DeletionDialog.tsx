@@ -26,7 +26,7 @@ interface DeletionDialogProps {
 
 export function DeletionDialog({ name, impact, onConfirm, onCancel }: DeletionDialogProps): ReactElement {
   const { colors } = useTheme();
-  const { t, compareNames } = useLocale();
+  const { t, formatNames } = useLocale();
   const counts = COUNT_ICONS.filter(([countName]) => impact[countName] > 0);
   return (
     <Dialog
@@ -54,7 +54,7 @@ export function DeletionDialog({ name, impact, onConfirm, onCancel }: DeletionDi
         <View key={test.id}>
           <Text variant="label">{test.name}</Text>
           <Text variant="metadata" color="textSecondary">
-            {`${[...test.classNames].sort(compareNames).join(', ')} · ${t('common.resultCount', { count: test.resultCount })}`}
+            {`${formatNames(test.classNames)} · ${t('common.resultCount', { count: test.resultCount })}`}
           </Text>
         </View>
       ))}

@@ -16,7 +16,7 @@ import { getTestSummary } from '@/services/tests/testSummaries';
 /** Opens the test's statistics, or the answer key of a draft. */
 export function TestCard({ testId }: { testId: string }): ReactElement | null {
   const navigation = useStackNavigation();
-  const { t, formatDate, compareNames } = useLocale();
+  const { t, formatDate, formatNames } = useLocale();
   const summary = useQuery(getTestSummary, testId);
   if (!summary) return null;
 
@@ -26,7 +26,7 @@ export function TestCard({ testId }: { testId: string }): ReactElement | null {
   return (
     <ListCard
       title={summary.name}
-      metadata={`${[...summary.classNames].sort(compareNames).join(', ')} · ${formatDate(summary.date)}`}
+      metadata={`${formatNames(summary.classNames)} · ${formatDate(summary.date)}`}
       leading={
         meanScoreHundredths === null ? (
           <Disc

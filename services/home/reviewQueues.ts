@@ -1,15 +1,9 @@
+import { selectTestSummaries, type TestSummary } from '@/services/tests/testSummaries';
 import type { Database } from '@/types/database';
 
 export interface ReviewTotals {
   itemCount: number;
   testCount: number;
-}
-
-export interface ReviewQueue {
-  testId: string;
-  testName: string;
-  date: string;
-  itemCount: number;
 }
 
 // The condition on review_item_count selects the partial index results_to_review.
@@ -22,11 +16,11 @@ export function getReviewTotals(database: Database): ReviewTotals {
   )[0];
 }
 
-/** Newest test first. */
-export function listReviewQueues(database: Database): ReviewQueue[] {
-  return database.getAll(
-    `SELECT id AS testId, name AS testName, date, itemCount
-     FROM (${SELECT_ITEM_COUNTS}) JOIN tests ON tests.id = test_id
-     ORDER BY date DESC, created_at DESC`,
+/** Returns the tests that have review items, newest first. */
+export function listReviewQueues(database: Database): TestSummary[] {
+  return selectTestSummaries(
+    database,
+    `WHERE id IN (SELECT test_id FROM (${SELECT_ITEM_COUNTS})) ORDER BY date DESC, created_at DESC`,
+    [],
   );
 }

@@ -100,7 +100,9 @@ test('listReviewQueues has only the tests with items to review', () => {
   copyTest(testId, { name: 'Not scanned' });
   addSampleResults(storage, testId);
 
-  expect(listReviewQueues(storage.database)).toMatchObject([{ testId, itemCount: 2 }]);
+  expect(listReviewQueues(storage.database)).toMatchObject([
+    { id: testId, classNames: ['9-B'], reviewItemCount: 2 },
+  ]);
 });
 
 test('recentTestIds has the two latest dates', () => {
