@@ -64,6 +64,19 @@ test('a deletion shows its busy state before it starts', async () => {
   expect(await screen.findByText('Çamlıtepe deleted')).toBeOnTheScreen();
 });
 
+test('Save closes the empty form that follows "Save and add next"', async () => {
+  await renderApp({ seed: loadSampleClass });
+  await userEvent.press(screen.getByText('9-B'));
+  await pressButton('Add student');
+  await userEvent.paste(screen.getByLabelText('Student number'), '7');
+  await userEvent.paste(screen.getByLabelText('Full name'), 'Ada Kurgu');
+  await pressButton('Save and add next');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Save', disabled: false }));
+
+  expect(screen.queryByLabelText('Student number')).not.toBeOnTheScreen();
+});
+
 test('a used number shows the student who has it', async () => {
   await renderApp({ seed: loadSampleClass });
   await userEvent.press(screen.getByText('9-B'));

@@ -17,8 +17,9 @@ export function DownloadFailure({ isBusy, onRetry, onCreate }: DownloadFailurePr
   const { t } = useLocale();
   const buttonProps = { isCompact: true, isBusy, style: styles.button };
   return (
-    <View role="alert" aria-live="polite" style={styles.failure}>
+    <View role="alert" style={styles.failure}>
       <Notice
+        isAnnounced
         tone="warning"
         icon="cloud-offline-outline"
         title={t('common.noConnection')}

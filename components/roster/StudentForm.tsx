@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
@@ -45,13 +45,18 @@ export function StudentForm({ schoolClass, student }: StudentFormProps): ReactEl
   const [input, setInput] = useState(initialInput);
   const [errors, setErrors] = useState<StudentErrors>({});
   const [addedStudent, setAddedStudent] = useState<Student | null>(null);
-  const guard = useDiscardGuard(
+  const hasChanges =
     input.number !== initialInput.number ||
-      input.name !== initialInput.name ||
-      input.classId !== initialInput.classId,
-  );
+    input.name !== initialInput.name ||
+    input.classId !== initialInput.classId;
+  const guard = useDiscardGuard(hasChanges);
 
   const save = useAction((nextStep: 'close' | 'addNext') => {
+    // "Save and add next" on the last student leaves an empty form, with nothing more to save.
+    if (nextStep === 'close' && addedStudent && !hasChanges) {
+      navigation.goBack();
+      return;
+    }
     const inputErrors = validateStudent(context.database, input, student?.id);
     setErrors(inputErrors);
     setAddedStudent(null);
@@ -131,15 +136,12 @@ export function StudentForm({ schoolClass, student }: StudentFormProps): ReactEl
           submitBehavior="submit"
           onSubmitEditing={() => save.run(student ? 'close' : 'addNext')}
         />
-        {!student && (
-          <View aria-live="polite">
-            {addedStudent && (
-              <Notice
-                tone="success"
-                title={t('roster.student.added', { number: addedStudent.number, name: addedStudent.name })}
-              />
-            )}
-          </View>
+        {addedStudent && (
+          <Notice
+            isAnnounced
+            tone="success"
+            title={t('roster.student.added', { number: addedStudent.number, name: addedStudent.name })}
+          />
         )}
         {student && (
           <>

@@ -18,9 +18,9 @@ export function FileErrorNotice({
   const { t } = useLocale();
   const { cause, remedy } = describeFileError(t, error);
   return (
-    <View role="alert" aria-live="polite" style={styles.alert}>
+    <View role="alert" style={styles.alert}>
       <IconLabel icon="document-outline" label={fileName} />
-      <Notice tone="danger" title={cause} message={remedy} />
+      <Notice isAnnounced tone="danger" title={cause} message={remedy} />
     </View>
   );
 }

@@ -61,6 +61,7 @@ export function ProductList({ products }: { products: Product[] }): ReactElement
       </RowGroup>
       {outcome && (
         <Notice
+          isAnnounced
           tone={OUTCOME_TONES[outcome]}
           title={t(`supporter.outcomes.${outcome}.title`)}
           message={t(`supporter.outcomes.${outcome}.message`)}

@@ -15,13 +15,16 @@ interface BottomSheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  /** Stays in view while children scroll. */
+  footer?: ReactNode;
 }
 
 /** A menu or a picker, open while it is mounted. Like Dialog, it covers toasts on a phone. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: SPACING.gutter + insets.bottom };
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <View style={[styles.sheet, { backgroundColor: colors.background }]}>
@@ -33,10 +36,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
         </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: SPACING.gutter + insets.bottom }]}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {children}
         </ScrollView>
+        {!!footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -54,4 +58,5 @@ const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.small, paddingVertical: SPACING.medium },
   title: { flex: 1 },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium },
 });

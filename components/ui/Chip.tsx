@@ -42,7 +42,7 @@ export function Chip({
         isSelected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },
-        isDisabled && styles.disabled,
+        isDisabled && !isSelected && styles.disabled,
       ]}
     >
       {icon && <Icon name={icon} size={16} color={foreground} />}

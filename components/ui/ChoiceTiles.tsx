@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { FIXED_SHAPE_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Row } from './Row';
@@ -45,17 +45,28 @@ export function ChoiceTiles<Value extends string | number>({
             onPress={() => onSelect(choice.value)}
             style={[
               styles.tile,
+              !choice.detail && styles.centered,
               isSelected
                 ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
                 : { backgroundColor: colors.surface, borderColor: colors.border },
               isDisabled && !isSelected && styles.disabled,
             ]}
           >
-            <Text variant="rowTitle" color={isSelected ? 'primary' : 'text'} isCentered>
+            <Text
+              variant="rowTitle"
+              color={isSelected ? 'primary' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+            >
               {choice.label}
             </Text>
             {!!choice.detail && (
-              <Text variant="metadata" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
+              <Text
+                variant="metadata"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                isCentered
+                maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+              >
                 {choice.detail}
               </Text>
             )}
@@ -70,10 +81,11 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     minHeight: 54,
-    justifyContent: 'center',
-    padding: SPACING.small,
+    paddingHorizontal: 4,
+    paddingVertical: SPACING.small,
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
+  centered: { justifyContent: 'center' },
   disabled: { opacity: 0.45 },
 });

@@ -13,7 +13,7 @@ interface DialogProps {
   title: string;
   message?: string;
   children?: ReactNode;
-  /** Shown above the cancel button. */
+  /** Shown above the cancel button. The buttons stay in view while the text scrolls. */
   actions: ButtonProps[];
   cancelLabel?: string;
   onCancel(): void;
@@ -42,13 +42,13 @@ export function Dialog({
           </Text>
           {!!message && <Text color="textSecondary">{message}</Text>}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
+        </View>
       </View>
     </Overlay>
   );
@@ -57,6 +57,6 @@ export function Dialog({
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center', paddingHorizontal: SPACING.gutter },
   dialog: { width: '100%', maxWidth: 400, maxHeight: '84%', borderRadius: RADIUS.dialog, overflow: 'hidden' },
-  content: { gap: SPACING.medium, padding: 24 },
-  actions: { gap: SPACING.small, marginTop: SPACING.small },
+  content: { gap: SPACING.medium, padding: 24, paddingBottom: SPACING.small },
+  actions: { gap: SPACING.small, padding: 24, paddingTop: SPACING.medium },
 });

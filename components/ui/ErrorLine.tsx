@@ -1,16 +1,14 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** Announces message, because iOS has no live regions. */
 export function ErrorLine({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <Row role="alert" style={styles.line}>
       <Icon name="alert-circle" size={16} color="danger" />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -21,13 +22,23 @@ interface NoticeProps {
   message?: string;
   tone?: Tone;
   icon?: IconName;
+  /** For the outcome of an action, which a screen reader speaks when it appears. */
+  isAnnounced?: boolean;
   /** Makes the whole notice one button, with label as its last line or, without one, a chevron. */
   action?: { label?: string; onPress(): void };
 }
 
 /** An inline message that stays on the screen. */
-export function Notice({ title, message, tone = 'primary', icon, action }: NoticeProps): ReactElement {
+export function Notice({
+  title,
+  message,
+  tone = 'primary',
+  icon,
+  isAnnounced,
+  action,
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
   const { foreground, background } = TONES[tone];
   const noticeStyle = [styles.notice, { backgroundColor: colors[background] }];
   const content = (
@@ -46,7 +57,11 @@ export function Notice({ title, message, tone = 'primary', icon, action }: Notic
           </Text>
         )}
       </View>
-      {action && !action.label && <Icon name="chevron-forward" size={20} color={foreground} />}
+      {action && !action.label && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={20} color={foreground} />
+        </View>
+      )}
     </>
   );
   if (!action) return <View style={noticeStyle}>{content}</View>;
@@ -67,5 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  chevron: { alignSelf: 'center' },
   actionLabel: { marginTop: 4, textDecorationLine: 'underline' },
 });

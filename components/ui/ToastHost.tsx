@@ -21,14 +21,13 @@ const APPEARANCES = {
 } as const;
 
 function ToastCard({ message, isVisible }: { message: ToastMessage; isVisible: boolean }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { type = 'success', title, detail, action } = message;
   const { tone, icon } = APPEARANCES[type];
+  // The shadow does not show on a dark screen.
+  const borderColor = isDark ? colors.outline : colors.border;
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.border }]}
-    >
+    <View aria-hidden={!isVisible} style={[styles.toast, { backgroundColor: colors.surface, borderColor }]}>
       <View style={[styles.stripe, { backgroundColor: colors[TONES[tone].foreground] }]} />
       <Disc icon={icon} tone={tone} size={32} />
       <View style={styles.texts}>

@@ -1,6 +1,6 @@
 export const answerKey = {
   title: 'Answer key',
-  hint: 'Tap ••• on a row to accept several options or cancel a question.',
+  hint: 'Tap ••• to accept more options or cancel a question.',
   rescoreNotice: 'Saving rescores every result of this test.',
   progress: '{{entered}} of {{total}} entered',
   groupProgress: '{{entered}} of {{total}}',

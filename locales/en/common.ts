@@ -45,5 +45,5 @@ export const common = {
   testCount_other: '{{count}} tests',
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count}} results',
-  penaltyRule: { none: 'No penalty', quarter: '4 wrong = −1', third: '3 wrong = −1' },
+  penaltyRule: { none: 'No penalty', quarter: '4 wrong =\u00a0−1', third: '3 wrong =\u00a0−1' },
 };

@@ -1,7 +1,8 @@
 export const settings = {
   supporter: 'You are a supporter',
   supporterDetail: 'Both extras are unlocked. Thank you!',
-  donateDetail: 'Support Fourmark and unlock two extras',
+  donateDetail: 'Unlock two extras as a supporter',
+  scoring: 'Scoring',
   penalty: 'Penalty for new tests',
   penaltyHint: 'Existing tests keep their own penalty.',
   general: 'General',

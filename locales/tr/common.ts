@@ -47,5 +47,5 @@ export const common: typeof english = {
   testCount_other: '{{count}} sınav',
   resultCount_one: '{{count}} sonuç',
   resultCount_other: '{{count}} sonuç',
-  penaltyRule: { none: 'Götürmez', quarter: '4 yanlış = −1', third: '3 yanlış = −1' },
+  penaltyRule: { none: 'Götürmez', quarter: '4 yanlış =\u00a0−1', third: '3 yanlış =\u00a0−1' },
 };

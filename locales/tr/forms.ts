@@ -21,7 +21,7 @@ export const forms: typeof english = {
   opening: 'Açılıyor…',
   downloadFailed: 'Form indirilemedi. Telefonunuz aynı formu internet olmadan da oluşturabilir.',
   createOnPhone: 'Telefonda oluştur',
-  storageFull: 'Telefonunuzun belleği dolu. Biraz yer açıp yeniden deneyin.',
+  storageFull: 'Telefonunuzun depolama alanı dolu. Biraz yer açıp yeniden deneyin.',
   viewFailed: 'Form gösterilemedi',
   viewFailedDetail: 'Yeni bir kopyasını almak için yeniden deneyin.',
   detailTitle: 'Cevap kâğıtları',

@@ -1,17 +1,17 @@
 import type { home as english } from '@/locales/en/home';
 
 export const home: typeof english = {
-  welcomeTitle: 'Bir sınıfı dakikalar içinde okuyun',
+  welcomeTitle: 'Sınavları dakikalar içinde okuyun',
   welcomeMessage: 'Kamerayı cevap kâğıdına tutmanız yeterli. Hesap da internet de gerekmez.',
   stepProgress: 'Adım {{number}} / {{total}}',
   guidance: {
     addSchool: {
-      title: 'Bir okul ekleyin',
+      title: 'Okulunuzu ekleyin',
       message: 'Sınıflarınız ve sınavlarınız bu okulun altında tutulur.',
       action: 'Hemen başla',
     },
     addClass: {
-      title: 'Bir sınıf ekleyin',
+      title: 'Sınıf ekleyin',
       message: 'Sınıfı kendiniz ekleyin ya da sınıfları öğrencileriyle birlikte CSV’den aktarın.',
       action: 'Sınıf ekle',
     },
@@ -21,7 +21,7 @@ export const home: typeof english = {
       action: 'Öğrencileri ekle',
     },
     createTest: {
-      title: 'Bir sınav oluşturun',
+      title: 'Sınav oluşturun',
       message: 'Formu seçin, ardından cevap anahtarını girin.',
       action: 'Sınav oluştur',
     },

@@ -61,8 +61,8 @@ export const rosterImport: typeof english = {
     class_name_too_long: 'Sınıf adı {{maxLength}} karakterden uzun. Kısaltın.',
   },
   preview: {
-    rowCount_one: '{{count}} satır · henüz kaydedilmedi',
-    rowCount_other: '{{count}} satır · henüz kaydedilmedi',
+    rowCount_one: '{{count}} satır · önizleme',
+    rowCount_other: '{{count}} satır · önizleme',
     errorsTitle_one: '{{count}} satır atlanacak',
     errorsTitle_other: '{{count}} satır atlanacak',
     shortNumbersMessage: 'Bazı numaralar 5 haneden kısa. Excel baştaki sıfırları silmiş olabilir.',
@@ -100,7 +100,7 @@ export const rosterImport: typeof english = {
   summary: {
     title: 'Aktarım tamamlandı',
     added: '{{count}} eklendi',
-    updated: '{{count}} güncellendi',
+    updated: '{{count}} değişti',
     skipped: '{{count}} atlandı',
     unchanged_one: '{{count}} öğrenci zaten günceldi.',
     unchanged_other: '{{count}} öğrenci zaten günceldi.',

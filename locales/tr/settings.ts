@@ -3,7 +3,8 @@ import type { settings as english } from '@/locales/en/settings';
 export const settings: typeof english = {
   supporter: 'Destekçimizsiniz',
   supporterDetail: 'İki ek özellik de açık. Teşekkürler!',
-  donateDetail: 'Fourmark’a destek olun, iki ek özelliği açın',
+  donateDetail: 'Destek olun, iki ek özelliği açın',
+  scoring: 'Puanlama',
   penalty: 'Yeni sınavlarda yanlış cezası',
   penaltyHint: 'Mevcut sınavların ayarı değişmez.',
   general: 'Genel',

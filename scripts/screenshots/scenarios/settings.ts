@@ -29,6 +29,8 @@ export const scenarios: Scenario[] = [
       const { t } = preview;
       await preview.tap(t('common.tabs.Settings'), 'tab');
       await capture('settings-top');
+      await preview.getByText(t('settings.penaltyHint')).scrollIntoViewIfNeeded();
+      await capture('settings-scoring');
       await preview.getByText(t('settings.aboutDetail')).scrollIntoViewIfNeeded();
       await capture('settings-bottom');
       await tapText(preview, t('settings.language'));
@@ -70,6 +72,8 @@ export const scenarios: Scenario[] = [
       await preview.fill(t('feedback.message'), 'Thanks');
       await preview.tap(t('feedback.send'));
       await capture('feedback-error');
+      await preview.fill(t('feedback.message'), 'Thank you. '.repeat(200));
+      await capture('feedback-too-long');
       await preview.tap(t('common.back'));
       await capture('feedback-discard');
     },

@@ -70,6 +70,9 @@ export const scenarios: Scenario[] = [
       await capture('test-edit-errors');
       await fill(t('tests.edit.name'), 'Genetics');
       await tap('9-B', 'checkbox');
+      await tap(/^25/, 'radio');
+      await preview.getByText(t('tests.edit.groupsHint')).scrollIntoViewIfNeeded();
+      await capture('test-edit-form-type');
       await scrollToEnd(preview);
       await capture('test-edit-end');
       await tap(t('tests.edit.next'));
