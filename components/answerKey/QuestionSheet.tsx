@@ -43,7 +43,6 @@ export function QuestionSheet({ definition, position, onChange, onClose }: Quest
     <BottomSheet
       title={hasSeveralGroups ? `${question} · ${t('common.group', { group })}` : question}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <Card>
         <Field label={t('answerKey.accepted')} hint={t('answerKey.acceptedHint')}>
@@ -76,6 +75,7 @@ export function QuestionSheet({ definition, position, onChange, onClose }: Quest
           message={t('answerKey.cancelGroupMessage')}
         />
       )}
+      <Button label={t('common.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -55,19 +55,7 @@ export function ScannedKeySheet({
   const groupWarning = getGroupWarning();
 
   return (
-    <BottomSheet
-      title={t('answerKey.scan.confirmTitle')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={
-            hasSeveralGroups ? t('answerKey.scan.confirmForGroup', { group }) : t('answerKey.scan.confirm')
-          }
-          isDisabled={entries.every((entry) => entry === '')}
-          onPress={() => onConfirm(group, key)}
-        />
-      }
-    >
+    <BottomSheet title={t('answerKey.scan.confirmTitle')} onClose={onClose}>
       {groupWarning && <Notice tone="warning" message={groupWarning} />}
       {hasSeveralGroups && (
         <Field label={t('answerKey.scan.targetGroup')}>
@@ -94,6 +82,13 @@ export function ScannedKeySheet({
           message={t('answerKey.scan.replacedCount', { count: replacedCount })}
         />
       )}
+      <Button
+        label={
+          hasSeveralGroups ? t('answerKey.scan.confirmForGroup', { group }) : t('answerKey.scan.confirm')
+        }
+        isDisabled={entries.every((entry) => entry === '')}
+        onPress={() => onConfirm(group, key)}
+      />
       <Button label={t('answerKey.scan.again')} variant="plain" isCompact onPress={onRescan} />
     </BottomSheet>
   );

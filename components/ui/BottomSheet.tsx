@@ -15,16 +15,13 @@ interface BottomSheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
-  /** Stays in view while children scroll. */
-  footer?: ReactNode;
 }
 
 /** A menu or a picker, open while it is mounted. Like Dialog, it covers toasts on a phone. */
-export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: SPACING.gutter + insets.bottom };
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <View style={[styles.sheet, { backgroundColor: colors.background }]}>
@@ -36,11 +33,10 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
         </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && bottomPadding]}
+          contentContainerStyle={[styles.content, { paddingBottom: SPACING.gutter + insets.bottom }]}
         >
           {children}
         </ScrollView>
-        {!!footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -58,5 +54,4 @@ const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.small, paddingVertical: SPACING.medium },
   title: { flex: 1 },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
-  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium },
 });
