@@ -12,9 +12,10 @@ interface Fiber {
 export async function enlargeText(page: Page): Promise<void> {
   await page.evaluate(() => {
     const elements = document.querySelectorAll<HTMLElement>(
-      ':is([dir="auto"], input, textarea):not([data-enlarged])',
+      ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-enlarged])',
     );
-    for (const element of elements) {
+    // Nested text comes first, because it inherits its size until its parent is enlarged.
+    for (const element of [...elements].reverse()) {
       let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
       const multiplier = Math.min(2, fiber?.memoizedProps?.maxFontSizeMultiplier ?? 1);
