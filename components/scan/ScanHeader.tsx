@@ -20,7 +20,7 @@ interface ScanHeaderProps {
 export function ScanHeader({ testId, onSwitchTest }: ScanHeaderProps): ReactElement | null {
   const navigation = useStackNavigation();
   const { colors } = useTheme();
-  const { t, compareNames } = useLocale();
+  const { t, formatNames } = useLocale();
   const summary = useQuery(getTestSummary, testId);
   if (!summary) return null;
 
@@ -43,7 +43,7 @@ export function ScanHeader({ testId, onSwitchTest }: ScanHeaderProps): ReactElem
               {t('common.scannedOfEnrolled', counts)}
             </Text>
             <Text variant="metadata" color="textSecondary" {...singleLine} style={styles.titles}>
-              · {[...classNames].sort(compareNames).join(', ')}
+              · {formatNames(classNames)}
             </Text>
           </View>
         </View>

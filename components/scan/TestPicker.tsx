@@ -14,7 +14,7 @@ interface TestPickerProps {
 }
 
 export function TestPicker({ selectedTestId, onSelect, onClose }: TestPickerProps): ReactElement {
-  const { t, formatDate, compareNames } = useLocale();
+  const { t, formatDate, formatNames } = useLocale();
   const tests = useQuery(listReadyTests);
   return (
     <BottomSheet title={t('scan.chooseTest')} onClose={onClose}>
@@ -24,7 +24,7 @@ export function TestPicker({ selectedTestId, onSelect, onClose }: TestPickerProp
             key={id}
             title={name}
             detail={[
-              [...classNames].sort(compareNames).join(', '),
+              formatNames(classNames),
               formatDate(date),
               t('common.scannedCount', { scanned: scannedCount, enrolled: enrolledCount }),
             ].join(' · ')}

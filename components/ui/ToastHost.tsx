@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 // Below the header, so that a toast never covers the back button.
 const TOP_OFFSET = 62;
+// A toast cannot scroll, and at 200% it would cover most of the screen.
+const MAX_FONT_SCALE = 1.4;
 
 const APPEARANCES = {
   success: { tone: 'success', icon: 'checkmark' },
@@ -31,9 +33,11 @@ function ToastCard({ message, isVisible }: { message: ToastMessage; isVisible: b
       <View style={[styles.stripe, { backgroundColor: colors[TONES[tone].foreground] }]} />
       <Disc icon={icon} tone={tone} size={32} />
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
         {!!detail && (
-          <Text variant="metadata" color="textSecondary">
+          <Text variant="metadata" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {detail}
           </Text>
         )}
