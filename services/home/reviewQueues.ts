@@ -1,6 +1,9 @@
 import { selectTestSummaries, type TestSummary } from '@/services/tests/testSummaries';
 import type { Database } from '@/types/database';
 
+/** Home's picker is not virtualized. */
+const MAX_QUEUE_COUNT = 20;
+
 export interface ReviewTotals {
   itemCount: number;
   testCount: number;
@@ -16,11 +19,11 @@ export function getReviewTotals(database: Database): ReviewTotals {
   )[0];
 }
 
-/** Returns the tests that have review items, newest first. */
+/** Returns the newest tests that have review items. Older ones follow as these are resolved. */
 export function listReviewQueues(database: Database): TestSummary[] {
   return selectTestSummaries(
     database,
-    `WHERE id IN (SELECT test_id FROM (${SELECT_ITEM_COUNTS})) ORDER BY date DESC, created_at DESC`,
-    [],
+    `WHERE id IN (SELECT test_id FROM (${SELECT_ITEM_COUNTS})) ORDER BY date DESC, created_at DESC LIMIT ?`,
+    [MAX_QUEUE_COUNT],
   );
 }

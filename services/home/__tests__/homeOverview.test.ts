@@ -105,6 +105,14 @@ test('listReviewQueues has only the tests with items to review', () => {
   ]);
 });
 
+test('listReviewQueues has at most 20 tests', () => {
+  const { testId } = loadSampleClass(storage);
+  for (let index = 0; index < 21; index++)
+    addSampleResults(storage, copyTest(testId, { name: `Quiz ${index}` }));
+
+  expect(listReviewQueues(storage.database)).toHaveLength(20);
+});
+
 test('recentTestIds has the two latest dates', () => {
   const { testId } = loadSampleClass(storage);
   const olderTestId = copyTest(testId, { name: 'Older', date: '2020-05-02' });
