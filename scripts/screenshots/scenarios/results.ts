@@ -189,7 +189,33 @@ const rescanScenario: Scenario = {
   },
 };
 
+const replacementScenario: Scenario = {
+  seed(storage) {
+    const testId = seedTest(storage);
+    saveReading(storage, testId, SAMPLE_READING);
+    saveReading(storage, testId, SAMPLE_READING);
+  },
+  async run(preview, capture) {
+    const { t } = preview;
+    await openTest(preview);
+    await preview.tap(t('common.moreActions'));
+    await tapText(preview, t('tests.actions.manualEntry'));
+    await tapText(preview, t('results.chooseStudent'));
+    await tapText(preview, SAMPLE_STUDENTS[0].name);
+    await preview.tap(t('common.group', { group: 'A' }), 'radio');
+    await preview.tap(t('results.manualEntry.save'));
+    await capture('manual-entry-replace');
+    await preview.tap(t('common.cancel'));
+    await preview.tap(t('common.back'));
+    await preview.tap(t('common.discard'));
+    await tapText(preview, SAMPLE_STUDENTS[0].name);
+    await tapText(preview, new RegExp(t('results.duplicate')));
+    await capture('result-superseded');
+  },
+};
+
 export const scenarios: Scenario[] = [
+  replacementScenario,
   detailScenario,
   flagsScenario,
   manualEntryScenario,
