@@ -9,8 +9,8 @@ import { changeTest, editSampleKey } from '@/test/support/testDefinitions';
 // Stands in for the camera: pressing it delivers the reading.
 let mockReading;
 jest.mock('@/components/scan/SheetCapture', () => {
-  const { Button } = jest.requireActual('react-native');
-  return { SheetCapture: ({ onRead }) => <Button title="Read sheet" onPress={() => onRead(mockReading)} /> };
+  const { Text } = jest.requireActual('react-native');
+  return { SheetCapture: ({ onRead }) => <Text onPress={() => onRead(mockReading)}>Read sheet</Text> };
 });
 
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));

@@ -207,7 +207,6 @@ const replacementScenario: Scenario = {
     await capture('manual-entry-replace');
     await preview.tap(t('common.cancel'));
     await preview.tap(t('common.back'));
-    await preview.tap(t('common.discard'));
     await tapText(preview, SAMPLE_STUDENTS[0].name);
     await tapText(preview, new RegExp(t('results.duplicate')));
     await capture('result-superseded');
