@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
+import { loadFormFonts } from '@/scripts/support/loadFormFonts';
 import { loadNodeSkia } from '@/scripts/support/loadNodeSkia';
+import { createFormPdf } from '@/services/forms/createFormPdf';
 import { FORM_TEMPLATES } from '@/services/forms/templates';
+import { rasterizePdf } from '@/test/support/rasterizePdf';
 import { createRandom } from '@/test/support/sheets/createRandom';
 import { createContent, listMarks, markPage } from '@/test/support/sheets/markPage';
 import { photographPage } from '@/test/support/sheets/photographPage';
@@ -42,6 +45,21 @@ function getBubble(questionNumber, optionIndex) {
 const exactReading = { templateId: 'q20-o4', ...content, uncertainQuestions: [] };
 
 describe('readSheet', () => {
+  it.each([72, 100, 200])('reads a form whose ink is at level 0, at %i dpi', async (dpi) => {
+    const pdf = await createFormPdf({
+      template: FORM_TEMPLATES[0],
+      language: 'en',
+      formsPerPage: 1,
+      fonts: loadFormFonts(),
+      students: [student],
+    });
+
+    expect(readSheet(skia, rasterizePdf(pdf, { dpi })).reading).toMatchObject({
+      studentNumber: student.number,
+      uncertainQuestions: [],
+    });
+  });
+
   it.each(FORM_TEMPLATES.map(({ id }, index) => [id, index]))(
     'reads the PDF of %s in perspective',
     (templateId, index) => {

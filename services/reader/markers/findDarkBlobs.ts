@@ -1,6 +1,6 @@
 import type { GrayFrame } from '@/types/reader';
 
-import { measureBlob, type DarkBlob } from './measureBlob';
+import { BLACK_LEVEL_OFFSET, measureBlob, type DarkBlob } from './measureBlob';
 
 /** The scan costs the same at every resolution, and hits each marker of a form a quarter of the frame wide. */
 const GRID_SAMPLE_COUNT = 25_600;
@@ -11,7 +11,8 @@ const MIN_EDGE_STEP = 8;
 
 /** A pixel much darker than the blob around it is a marker that a patch of desk or shadow encloses. */
 function isPartOfBlob(blob: DarkBlob | null, y: number, level: number): boolean {
-  return blob !== null && y < blob.y + blob.radius && level > blob.inkLevel / 2;
+  if (blob === null || y >= blob.y + blob.radius) return false;
+  return level + BLACK_LEVEL_OFFSET > (blob.inkLevel + BLACK_LEVEL_OFFSET) / 2;
 }
 
 /**
