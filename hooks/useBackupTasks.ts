@@ -8,9 +8,7 @@ import { shareBackup } from '@/services/backup/writeBackup';
 import { StorageFullError } from '@/services/database/errors';
 
 import { useAppContext } from './useAppContext';
-
-// Lets the progress view appear before a task's first synchronous step.
-const PAINT_DELAY_MS = 50;
+import { waitForPaint } from './waitForPaint';
 
 export type TaskName = 'writing' | 'verifying' | 'restoring';
 
@@ -60,7 +58,7 @@ export function useBackupTasks(): BackupTasks {
     setOutcome(null);
     onProgress(0);
     try {
-      await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
+      await waitForPaint();
       setOutcome(signal.aborted ? 'cancelled' : await task({ signal, onProgress }));
     } catch (error) {
       setOutcome(getOutcome(error, oversizedOutcome));
