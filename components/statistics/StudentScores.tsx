@@ -14,8 +14,8 @@ import { FIXED_SHAPE_MAX_FONT_SCALE } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { computeMean } from '@/services/computeMean';
 import { listStudentScores } from '@/services/statistics/listStudentScores';
-import { computeMean } from '@/services/statistics/summarizeScores';
 import type { StudentScore } from '@/types/statistics';
 
 import { ScoreChart } from './ScoreChart';

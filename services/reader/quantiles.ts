@@ -7,10 +7,3 @@ export function computeQuantile(values: ArrayLike<number>, fraction: number): nu
 export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
-
-export function computeMean(values: ArrayLike<number>): number {
-  const valueCount = values.length;
-  let sum = 0;
-  for (let index = 0; index < valueCount; index++) sum += values[index];
-  return sum / valueCount;
-}

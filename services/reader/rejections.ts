@@ -1,4 +1,5 @@
 // Decides when a frame is refused, and names the cause that the teacher can remove.
+import { computeMean } from '@/services/computeMean';
 import { FORM_HEIGHT_MM, FORM_WIDTH_MM, TYPE_CODE_CELLS } from '@/services/forms/geometry';
 import type { Corners, FrameBrightness, RejectionReason } from '@/types/reader';
 
@@ -6,7 +7,7 @@ import type { EmptyBubbleModel } from './bubbles/calibrateLevels';
 import { measureOutlineVisibility } from './bubbles/findHiddenBubbles';
 import type { BubbleSample } from './bubbles/sampleBubbles';
 import { computeAreaScale, computeHomography } from './homography';
-import { computeMean, computeMedian } from './quantiles';
+import { computeMedian } from './quantiles';
 import { CLIPPED_LEVEL } from './sampling';
 import { getPaperLevel } from './sheet/estimatePaperLevels';
 import { isWellFormed } from './sheet/identifyTemplate';

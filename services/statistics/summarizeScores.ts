@@ -1,12 +1,9 @@
+import { computeMean } from '@/services/computeMean';
 import type { HistogramBin, ScoreSummary } from '@/types/statistics';
 
 const BIN_COUNT = 10;
 const BIN_WIDTH = 10;
 const MAX_SCORE = 100;
-
-export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 function computeHistogram(scoresHundredths: number[]): HistogramBin[] {
   const bins = Array.from({ length: BIN_COUNT }, (_, index) => ({

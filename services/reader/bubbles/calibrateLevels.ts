@@ -1,4 +1,5 @@
-import { computeMean, computeMedian } from '@/services/reader/quantiles';
+import { computeMean } from '@/services/computeMean';
+import { computeMedian } from '@/services/reader/quantiles';
 
 import { listFields, type BubbleSample, type SheetFields } from './sampleBubbles';
 

@@ -1,5 +1,6 @@
+import { computeMean } from '@/services/computeMean';
 import { BUBBLE_PITCH_MM } from '@/services/forms/geometry';
-import { computeMean, computeMedian } from '@/services/reader/quantiles';
+import { computeMedian } from '@/services/reader/quantiles';
 import { CLIPPED_LEVEL } from '@/services/reader/sampling';
 import type { Sheet } from '@/services/reader/sheet/normalizeLighting';
 import { measureDistanceMm } from '@/services/reader/sheet/sheetImage';

@@ -1,5 +1,5 @@
+import { computeMean } from '@/services/computeMean';
 import { ALIGNMENT_MARKS, CORNER_MARKERS } from '@/services/forms/geometry';
-import { computeMean } from '@/services/reader/quantiles';
 import type { Point } from '@/types/forms';
 
 import { getPixelIndex } from './sheetImage';
