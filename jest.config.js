@@ -5,14 +5,13 @@ function createTransform(caller) {
   return { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', ...caller }, plugins }] };
 }
 
-function createNodeProject(displayName, testMatch, overrides = {}) {
+function createNodeProject(displayName, testMatch) {
   return {
     displayName,
     testMatch,
     moduleNameMapper,
     testEnvironment: 'node',
     transform: createTransform({ isServer: true }),
-    ...overrides,
   };
 }
 

@@ -1,17 +1,12 @@
 import { addSampleResults, loadSampleClass } from '@/dev/sample/sampleData';
-import type { Preview } from '@/scripts/preview/openPreview';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import { scrollBy } from '@/scripts/screenshots/scrollBy';
 import { createClass } from '@/services/roster/classes';
 import { createSchool } from '@/services/roster/schools';
 import { requireTest } from '@/services/tests/getTest';
 import { createTest, updateTest } from '@/services/tests/saveTest';
 
 const LONG_NAME = 'Şehit Öğretmen Mehmet Ali Karahisarlıoğlu Mesleki ve Teknik Anadolu Lisesi Ek B.';
-
-async function scrollToEnd({ page }: Preview): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 5000);
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -53,7 +48,7 @@ export const scenarios: Scenario[] = [
       await tap(new RegExp(t('home.reviewInTests', { count: 2 })));
       await capture('home-review-choice');
       await tap(t('common.close'));
-      await scrollToEnd(preview);
+      await scrollBy(preview, 5000);
       await capture('home-schools');
     },
   },

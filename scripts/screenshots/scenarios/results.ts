@@ -7,6 +7,7 @@ import {
 } from '@/dev/sample/sampleData';
 import type { Preview } from '@/scripts/preview/openPreview';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import { scrollBy } from '@/scripts/screenshots/scrollBy';
 import { seedScannedSheet } from '@/scripts/screenshots/seedScannedSheet';
 import { saveReading } from '@/services/results/saveReading';
 import { createStudent } from '@/services/roster/students';
@@ -42,11 +43,6 @@ async function tapText(preview: Preview, text: string | RegExp): Promise<void> {
 async function openTest(preview: Preview): Promise<void> {
   await preview.tap(preview.t('common.tabs.Tests'), 'tab');
   await tapText(preview, 'Biology midterm');
-}
-
-async function scrollBy(preview: Preview, distance: number): Promise<void> {
-  await preview.page.mouse.move(160, 300);
-  await preview.page.mouse.wheel(0, distance);
 }
 
 const detailScenario: Scenario = {

@@ -1,6 +1,7 @@
 import { addSampleResults, loadSampleClass } from '@/dev/sample/sampleData';
 import type { Preview } from '@/scripts/preview/openPreview';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import { scrollBy } from '@/scripts/screenshots/scrollBy';
 import { seedRoster, seedSimulatedResults, seedTest } from '@/scripts/support/seedSimulatedTest';
 import { saveReading } from '@/services/results/saveReading';
 import { requireTest } from '@/services/tests/getTest';
@@ -58,12 +59,6 @@ function seedUnscoredTest(storage: StorageContext): void {
 async function openTest(preview: Preview, name: string): Promise<void> {
   await preview.tap(preview.t('common.tabs.Tests'), 'tab');
   await preview.tap(new RegExp(name));
-}
-
-async function scrollBy({ page }: Preview, distance: number): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
-  await page.waitForTimeout(500);
 }
 
 async function openClassRanking(preview: Preview): Promise<void> {

@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { addSampleResults, loadSampleClass, SAMPLE_KEY } from '@/dev/sample/sampleData';
 import type { Preview } from '@/scripts/preview/openPreview';
 import type { Scenario } from '@/scripts/screenshots/scenario';
+import { scrollBy } from '@/scripts/screenshots/scrollBy';
 import { createClass } from '@/services/roster/classes';
 import { requireTest } from '@/services/tests/getTest';
 import { createTest } from '@/services/tests/saveTest';
@@ -33,11 +34,6 @@ function seedTests(storage: StorageContext): void {
 async function openTest({ t, tap }: Preview, name: RegExp): Promise<void> {
   await tap(t('common.tabs.Tests'), 'tab');
   await tap(name);
-}
-
-async function scrollToEnd({ page }: Preview): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 3000);
 }
 
 export const scenarios: Scenario[] = [
@@ -73,7 +69,7 @@ export const scenarios: Scenario[] = [
       await tap(/^25/, 'radio');
       await preview.getByText(t('tests.edit.groupsHint')).scrollIntoViewIfNeeded();
       await capture('test-edit-form-type');
-      await scrollToEnd(preview);
+      await scrollBy(preview, 3000);
       await capture('test-edit-end');
       await tap(t('tests.edit.next'));
       await capture('answer-key-empty');
